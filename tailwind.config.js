@@ -1,0 +1,4 @@
+module.exports = {
+  content: [`${__dirname}/src/**/*.{ts,tsx}`],
+  presets: [require("nativewind/preset")],
+};
