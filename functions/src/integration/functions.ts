@@ -1,0 +1,5 @@
+import type { ServerDependencies } from "../lib/context";
+
+export function createIntegrationFunctions(_dependencies: ServerDependencies): Record<string, unknown> {
+  return {};
+}

@@ -1,0 +1,39 @@
+import type { CallableHandlers } from "../lib/context";
+import { getCompany } from "../lib/records";
+import { runTransaction } from "../lib/transaction";
+import { commitChange, type sessionCallables } from "@domain";
+
+export const sessionHandlers: CallableHandlers<typeof sessionCallables> = {
+  async recordSignIn({ sign_in_id }, { database, actor, now }) {
+    await runTransaction(database, async (transaction) => {
+      const eventId = `sign_in_${actor.id}_${sign_in_id}`;
+      if (await transaction.getRecord("activityEvents", eventId)) return;
+
+      if (actor.invitation !== "accepted")
+        transaction.updateRecord("profiles", actor.id, { invitation: "accepted" });
+      transaction.setRecord("activityEvents", {
+        id: eventId,
+        user_id: actor.id,
+        team_id: actor.team_id,
+        kind: "sign_in",
+        entity_id: actor.id,
+        entity_label: "",
+        decision: null,
+        at: now,
+        lat: null,
+        lng: null,
+      });
+    });
+    return Date.now();
+  },
+
+  // Not `context.now`: the phone compares the result with the time at which the reply arrives.
+  getServerTime: () => Promise.resolve(Date.now()),
+
+  async commitChange(change, { database, actor, now }) {
+    const { time_zone: timeZone } = await getCompany(database);
+    return runTransaction(database, (transaction) =>
+      commitChange(transaction, change, { actor, now, timeZone }),
+    );
+  },
+};
