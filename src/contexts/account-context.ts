@@ -1,0 +1,15 @@
+import { createContext } from "react";
+import { useRequiredContext } from "./required-context";
+import type { Company, Profile } from "@domain";
+
+export const AccountContext = createContext<{ profile: Profile; company: Company } | null>(null);
+AccountContext.displayName = "AccountContext";
+
+/** The signed-in user's profile. */
+export function useActor(): Profile {
+  return useRequiredContext(AccountContext).profile;
+}
+
+export function useCompany(): Company {
+  return useRequiredContext(AccountContext).company;
+}
