@@ -1,0 +1,15 @@
+import { once } from "node:events";
+import { createServer, type AddressInfo } from "node:net";
+import { zipObject } from "es-toolkit";
+import { LOOPBACK_HOST } from "./suite";
+
+/** Finds a different free loopback port for each of `names`. */
+export async function findFreePorts<Name extends string>(
+  names: readonly Name[],
+): Promise<Record<Name, number>> {
+  const servers = names.map(() => createServer().listen(0, LOOPBACK_HOST));
+  await Promise.all(servers.map((server) => once(server, "listening")));
+  const ports = servers.map((server) => (server.address() as AddressInfo).port);
+  await Promise.all(servers.map((server) => once(server.close(), "close")));
+  return zipObject(names, ports);
+}
