@@ -1,1 +1,4 @@
-export {};
+export * from "./deletion";
+export * from "./open-work";
+export * from "./redaction";
+export * from "./user";

@@ -1,4 +1,24 @@
 import type { CallableHandlers } from "../lib/context";
+import { getCompanyOptions, updateCompany } from "./company";
+import { completeDeletionRequest, recordDeletionRequest, refuseDeletionRequest } from "./deletion-requests";
+import { handOverCustomers } from "./handover";
+import { inviteUser, resendInvitation, sendUnsentInvitations } from "./invitations";
+import { deleteTeam, saveTeam } from "./teams";
+import { setUserActive, updateUser } from "./users";
 import type { accountCallables } from "@domain";
 
-export const accountHandlers = {} as CallableHandlers<typeof accountCallables>;
+export const accountHandlers: CallableHandlers<typeof accountCallables> = {
+  inviteUser,
+  resendInvitation,
+  sendUnsentInvitations,
+  updateUser,
+  setUserActive,
+  handOverCustomers,
+  saveTeam,
+  deleteTeam,
+  getCompanyOptions,
+  updateCompany,
+  recordDeletionRequest,
+  refuseDeletionRequest,
+  completeDeletionRequest,
+};

@@ -1,0 +1,28 @@
+import { buildUpdate, getReference } from "../lib/records";
+import { runTransaction } from "../lib/transaction";
+import { createAccount } from "./create-account";
+import { ADMINS_QUERY, type AccountStores } from "./profiles";
+import { COMPANY_ID, type CompanyFields, type NewUser } from "@domain";
+
+/**
+ * Creates the company and its first admin, and returns the admin's password link. Throws once an admin
+ * exists, unless an interrupted call for the same address left it.
+ */
+export async function createFirstAdmin(
+  stores: AccountStores,
+  company: CompanyFields,
+  admin: Pick<NewUser, "full_name" | "email">,
+): Promise<string> {
+  await runTransaction(stores.database, async (transaction) => {
+    const admins = await transaction.queryRecords(ADMINS_QUERY);
+    if (admins.some(({ email, invitation }) => email !== admin.email || invitation !== "unsent")) {
+      throw new Error("The project already has an admin, who can invite more users in the app");
+    }
+    transaction.setRecord("settings", { id: COMPANY_ID, ...company });
+  });
+
+  const { id } = await createAccount(stores, { ...admin, role: "admin", team_id: null }, Date.now());
+  const passwordLink = await stores.auth.generatePasswordResetLink(admin.email);
+  await getReference(stores.database, "profiles", id).update(buildUpdate<"profiles">({ invitation: "sent" }));
+  return passwordLink;
+}
