@@ -1,13 +1,18 @@
 import { randomUUID } from "node:crypto";
 import {
   buildOrderLine,
+  COMPANY_CHANNEL,
   EMPTY_VISIT_LOG,
   foldText,
   getDayKey,
+  MINUTE_MS,
+  orderNumber,
   priceOrder,
   type Actor,
   type Customer,
+  type DeletionRequest,
   type EditableRecord,
+  type Message,
   type Order,
   type OrderLineFields,
   type Product,
@@ -121,6 +126,29 @@ export function buildVisit(rep: Actor, customer: Customer, fields: Partial<Visit
   };
 }
 
+/** A planned visit with a position that started 20 minutes ago, or at `check_in_at`. Its lock is a separate record. */
+export function buildOpenVisit(rep: Actor, customer: Customer, fields: Partial<Visit> = {}): Visit {
+  return buildVisit(rep, customer, {
+    status: "in_progress",
+    check_in_at: Date.now() - 20 * MINUTE_MS,
+    check_in_lat: 52.37,
+    check_in_lng: 4.9,
+    ...fields,
+  });
+}
+
+/** A visit that lasted 10 minutes. */
+export function buildCompletedVisit(rep: Actor, customer: Customer, fields: Partial<Visit> = {}): Visit {
+  const visit = buildOpenVisit(rep, customer, fields);
+  return {
+    ...visit,
+    status: "completed",
+    check_out_at: visit.check_in_at! + 10 * MINUTE_MS,
+    outcome: "follow_up",
+    ...fields,
+  };
+}
+
 export function buildLine(product: Product, qty = 1, discountPercent = 0): OrderLineFields {
   return buildOrderLine(product, { qty, discount_pct: discountPercent });
 }
@@ -156,6 +184,46 @@ export function buildOrder(
     sync_state: "pending",
     sync_attempt_count: 0,
     next_attempt_at: null,
+    ...fields,
+  };
+}
+
+/** An order that was submitted now, or at `submitted_at`. */
+export function buildSubmittedOrder(
+  rep: Actor,
+  customer: Customer,
+  fields: Parameters<typeof buildOrder>[2] = {},
+): Order {
+  const submittedAt = fields.submitted_at ?? Date.now();
+  return buildOrder(rep, customer, {
+    status: "submitted",
+    number: orderNumber(new Date(submittedAt), "UTC", 1),
+    submitted_at: submittedAt,
+    updated_at: submittedAt,
+    day: getDayKey(submittedAt, "UTC"),
+    ...fields,
+  });
+}
+
+export function buildMessage(sender: Actor, fields: Partial<Message> = {}): Message {
+  return {
+    id: randomUUID(),
+    channel: COMPANY_CHANNEL,
+    sender_id: sender.id,
+    body: "Good morning",
+    sent_at: Date.now(),
+    ...fields,
+  };
+}
+
+export function buildDeletionRequest({ id }: Actor, fields: Partial<DeletionRequest> = {}): DeletionRequest {
+  return {
+    id,
+    user_id: id,
+    status: "open",
+    requested_at: Date.now(),
+    resolved_at: null,
+    note: "",
     ...fields,
   };
 }
