@@ -47,6 +47,12 @@ function buildNextRecord<C extends EditableCollection>(
   return policy.buildRecord(fields.data, buildMetadata(change, editedAt, context), context);
 }
 
+/** A "create" into which nothing was merged has landed if its record exists, whatever the revision is by now. */
+function isReplay(change: Change, current: EditableRecord): boolean {
+  const isUnmergedCreate = change.operation === "create" && change.known_revisions.length === 0;
+  return isUnmergedCreate || current.revision === change.id;
+}
+
 /**
  * Computes the effect of `change`, or throws `RefusalError`. The phone's preview, the direct write and
  * the server all use it. The result holds `context.current` itself when there is nothing to write.
@@ -57,14 +63,18 @@ export function applyChange<C extends EditableCollection>(
 ): ChangeResult<C> {
   const { current } = context;
   if (current && !canEdit(change.collection, current, context)) throw new RefusalError("forbidden");
-  if (current?.revision === change.id) return { record: current, conflict: null };
+  if (current && isReplay(change, current)) return { record: current, conflict: null };
+
+  const policy = getPolicy(change.collection);
+  const rebasedChange = policy.rebaseChange ? policy.rebaseChange(change, context) : change;
+  if (rebasedChange === null) return { record: current, conflict: "lost" };
 
   // A timestamp in the future would win every conflict until that time.
   const editedAt = Math.min(change.edited_at, context.now);
-  const record = buildNextRecord(change, editedAt, context);
+  const record = buildNextRecord(rebasedChange, editedAt, context);
   if (current === null || change.known_revisions.includes(current.revision))
     return { record, conflict: null };
 
-  const wins = editedAt >= current.updated_at || getPolicy(change.collection).recordsWork?.(change, current);
+  const wins = editedAt >= current.updated_at || policy.recordsWork?.(change, current);
   return wins ? { record, conflict: "won" } : { record: current, conflict: "lost" };
 }

@@ -73,6 +73,8 @@ export interface ChangePolicy<C extends EditableCollection> {
   /** Fields that hold a reading of the phone's clock. */
   clockFields?: readonly (keyof EditableFields[C])[];
   getLabel(record: Records[C]): string;
+  /** Adapts a queued change to what has happened to the record since. Null when it has become obsolete. */
+  rebaseChange?(change: Change<C>, context: ChangeContext<C>): Change<C> | null;
   /** Builds the record from its complete, validated `fields` and its updated `metadata`. */
   buildRecord(fields: EditableFields[C], metadata: EditableRecord, context: ChangeContext<C>): Records[C];
   /** Absent when a change cannot delete these records. */

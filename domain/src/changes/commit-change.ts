@@ -1,10 +1,15 @@
+import { MINUTE_MS, type Instant } from "../calendar";
 import { getOwnership, type Collection, type Records } from "../collections";
 import { canAccess, type Actor } from "../permissions";
 import type { Visit } from "../records/visit";
 import { RefusalError } from "../refusal";
 import { applyChange } from "./apply-change";
 import type { Change, ChangeEnvironment, ChangeResult, EditableCollection, Owner } from "./change";
+import { correctChangeTimes } from "./queue";
 import { getReferences } from "./references";
+
+/** How far in the future a stored clock reading may be. firestore.rules repeats the value. */
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** The part of a Firestore transaction that the client SDK and the Admin SDK both provide. */
 export interface RecordTransaction {
@@ -19,6 +24,16 @@ async function readOwner(
   actor: Actor,
 ): Promise<Owner | null> {
   return ownerId === actor.id ? { ...actor, active: true } : transaction.getRecord("profiles", ownerId);
+}
+
+export function deleteWithTombstone(
+  transaction: RecordTransaction,
+  collection: EditableCollection,
+  id: string,
+  now: Instant,
+): void {
+  transaction.deleteRecord(collection, id);
+  transaction.setRecord("tombstones", { id, deleted_at: now });
 }
 
 /** Acquires or releases the rep's lock when a visit enters or leaves "in_progress". Reads before it writes. */
@@ -57,16 +72,15 @@ export async function commitChange<C extends EditableCollection>(
   ]);
 
   const context = { ...environment, current, hasTombstone: tombstone !== null, customer, owner };
-  const { record, conflict } = applyChange<C>(change, context);
+  const clampedChange = correctChangeTimes(change, (time) =>
+    Math.min(time, environment.now + MAX_CLOCK_SKEW_MS),
+  );
+  const { record, conflict } = applyChange<C>(clampedChange, context);
 
   if (collection === "visits")
     await updateVisitLock(transaction, current as Visit | null, record as Visit | null);
-  if (record === null) {
-    transaction.deleteRecord(collection, recordId);
-    transaction.setRecord("tombstones", { id: recordId, deleted_at: environment.now });
-  } else if (record !== current) {
-    transaction.setRecord(collection, record);
-  }
+  if (record === null) deleteWithTombstone(transaction, collection, recordId, environment.now);
+  else if (record !== current) transaction.setRecord(collection, record);
 
   const isReadable = record !== null && canAccess(environment.actor, getOwnership(collection, record));
   return { record: isReadable ? record : null, conflict };

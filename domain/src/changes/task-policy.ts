@@ -1,5 +1,6 @@
 import { getDayKey } from "../calendar";
-import { canSupervise } from "../permissions";
+import { getOwnership } from "../collections";
+import { canAccess, canSupervise } from "../permissions";
 import { TASK_MOVES, taskFieldsSchema, type Task, type TaskFields } from "../records/task";
 import { RefusalError } from "../refusal";
 import type { ChangeContext, ChangePolicy } from "./change";
@@ -7,6 +8,13 @@ import { buildHandoverFields, requireCustomer, requireOwner } from "./ownership"
 
 function buildAssignmentFields(fields: TaskFields, context: ChangeContext<"tasks">): Partial<Task> {
   const { actor, current, now } = context;
+  const isFinishedByFormerAssignee =
+    current?.status === "in_progress" &&
+    fields.status === "done" &&
+    !canAccess(actor, getOwnership("tasks", current));
+  if (isFinishedByFormerAssignee) {
+    return { assignee_id: actor.id, team_id: actor.team_id, ...buildHandoverFields("tasks", current, now) };
+  }
   if (fields.assignee_id === current?.assignee_id) return {};
 
   const { team_id } = requireOwner(context);

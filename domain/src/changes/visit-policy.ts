@@ -1,5 +1,5 @@
-import { clamp, isEqual, pick } from "es-toolkit";
-import { getDayKey } from "../calendar";
+import { clamp, isEqual, omit, pick } from "es-toolkit";
+import { getDayKey, type Instant } from "../calendar";
 import { canSupervise } from "../permissions";
 import {
   EMPTY_VISIT_LOG,
@@ -20,12 +20,17 @@ type Progress = Pick<Visit, "status" | "day" | "check_out_at" | "auto_closed">;
 const PLAN_FIELDS = visitPlanSchema.keyof().options;
 const LOG_FIELDS = visitLogSchema.keyof().options;
 
-function assertEditable(fields: VisitFields, { actor, current }: VisitContext): void {
+/** An automatic close does not overrule an undo that was made before it and synced after it. */
+function wasRunningAt(visit: Visit, time: Instant): boolean {
+  return visit.status === "in_progress" || (visit.auto_closed && time < (visit.check_out_at ?? 0));
+}
+
+function assertEditable(fields: VisitFields, editedAt: Instant, { actor, current }: VisitContext): void {
   const isLogEdited = !isEqual(pick(fields, LOG_FIELDS), pick(current ?? EMPTY_VISIT_LOG, LOG_FIELDS));
   if (isLogEdited && fields.rep_id !== actor.id) throw new RefusalError("forbidden");
   if (current === null || current.check_in_at === null) return;
 
-  const isUndo = current.status === "in_progress" && fields.check_in_at === null;
+  const isUndo = fields.check_in_at === null && wasRunningAt(current, editedAt);
   const isCheckInReplaced = fields.check_in_at !== current.check_in_at && !isUndo;
   const isPlanEdited = !isEqual(pick(fields, PLAN_FIELDS), pick(current, PLAN_FIELDS));
   if (isCheckInReplaced || isPlanEdited) throw new RefusalError("visit_already_started");
@@ -66,7 +71,6 @@ function deriveProgress(fields: VisitFields, context: VisitContext): Progress {
 
   const day = getDayKey(checkInAt, context.timeZone);
   if (checkOutAt === null) return { status: "in_progress", day, check_out_at: null, auto_closed: false };
-  if (fields.outcome === null) throw new RefusalError("invalid_input", "check_out_at requires an outcome");
 
   const deadline = checkInAt + MAX_VISIT_DURATION_MS;
   return {
@@ -85,20 +89,65 @@ function hasCheckOut({ fields }: Change<"visits">): boolean {
   return typeof fields.check_out_at === "number";
 }
 
+function hasUndo({ operation, fields }: Change<"visits">): boolean {
+  return operation === "update" && fields.check_in_at === null;
+}
+
+function rebaseUndo(change: Change<"visits">, { current }: VisitContext): Change<"visits"> | null {
+  // The stored visit holds a plan edit or another phone's check-in, and neither is this change's to undo.
+  if (current && !change.known_revisions.includes(current.revision)) return null;
+  return current?.planned_for ? change : { ...change, operation: "delete" };
+}
+
+function rebaseCheckIn(
+  change: Change<"visits">,
+  { current, hasTombstone }: VisitContext,
+): Change<"visits"> | null {
+  // Only an undo deletes an unplanned visit, so this is a delayed duplicate of the undone check-in.
+  if (current === null && hasTombstone && !change.fields.planned_for) return null;
+  if (current === null) {
+    // The visit is stored as unplanned, so that an undo cannot restore the removed plan.
+    const isPlanRemoved = change.operation === "update" || hasTombstone;
+    return isPlanRemoved ? { ...change, fields: { ...change.fields, planned_for: null } } : change;
+  }
+
+  const isKnownRevision = change.known_revisions.includes(current.revision);
+  if (current.check_in_at === null) {
+    // A moved plan keeps its new date, to which an undo returns it.
+    return isKnownRevision
+      ? change
+      : { ...change, fields: omit(change.fields, ["planned_for", "plan_index"]) };
+  }
+
+  // After a lost reply the check-in is sent again with later edits, and its clock correction may differ.
+  const isResent = isKnownRevision || change.fields.check_in_at === current.check_in_at;
+  return isResent ? { ...change, fields: omit(change.fields, [...PLAN_FIELDS, "check_in_at"]) } : change;
+}
+
 export const visitPolicy: ChangePolicy<"visits"> = {
   fieldsSchema: visitFieldsSchema,
   defaultFields: { ...EMPTY_VISIT_LOG, planned_for: null, plan_index: 0 },
   clockFields: ["check_in_at", "check_out_at"],
   getLabel: (visit) => visit.customer_name,
 
+  rebaseChange(change, context) {
+    if (hasUndo(change)) return rebaseUndo(change, context);
+    return hasCheckIn(change) ? rebaseCheckIn(change, context) : change;
+  },
+
   buildRecord(fields, metadata, context) {
-    assertEditable(fields, context);
+    assertEditable(fields, metadata.updated_at, context);
+    const progress = deriveProgress(fields, context);
+    if (progress.status === "completed" && !progress.auto_closed && fields.outcome === null) {
+      throw new RefusalError("invalid_input", "check_out_at requires an outcome");
+    }
+
     const { current } = context;
     return {
       ...metadata,
       ...fields,
       ...buildAssignmentFields(fields, context),
-      ...deriveProgress(fields, context),
+      ...progress,
       customer_name:
         fields.customer_id === current?.customer_id ? current.customer_name : requireCustomer(context).name,
       location_missing: fields.check_in_at !== null && fields.check_in_lat === null,
@@ -107,7 +156,7 @@ export const visitPolicy: ChangePolicy<"visits"> = {
 
   assertDeletable(current, change, actor) {
     const isUndo =
-      current.status === "in_progress" &&
+      wasRunningAt(current, change.edited_at) &&
       current.rep_id === actor.id &&
       change.known_revisions.includes(current.revision);
     if (current.check_in_at !== null && !isUndo) throw new RefusalError("visit_already_started");
@@ -115,6 +164,9 @@ export const visitPolicy: ChangePolicy<"visits"> = {
 
   // A check-in repeats the plan's fields, so that it can be stored even when the plan was removed.
   recordsWork: (change, current) => hasCheckIn(change) || (hasCheckOut(change) && current !== null),
+
+  // Merged into an undo, a new check-in would look like a resend of the undone one.
+  canMerge: (earlier, later) => !(earlier.fields.check_in_at === null && hasCheckIn(later)),
 
   // An open visit needs the rep's lock, which an earlier change may have yet to release.
   mustFollow: (change) => hasCheckIn(change) && !hasCheckOut(change),
