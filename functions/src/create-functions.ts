@@ -1,14 +1,24 @@
+import { mapValues } from "es-toolkit";
 import { onCall } from "firebase-functions/https";
+import { onSchedule } from "firebase-functions/scheduler";
 import { dispatchRequest } from "./dispatch";
 import { createIntegrationFunctions } from "./integration/functions";
+import { SCHEDULED_JOBS } from "./jobs";
 import type { ServerDependencies } from "./lib/context";
+import { createTriggers } from "./triggers";
 import { DISPATCH_FUNCTION_NAME } from "@domain";
+
+const TIMEOUT_SECONDS = 540;
 
 /** Builds every Cloud Function, keyed by its deployed name. */
 export function createFunctions(dependencies: ServerDependencies): Record<string, unknown> {
   return {
-    [DISPATCH_FUNCTION_NAME]: onCall({ timeoutSeconds: 540, memory: "512MiB" }, (request) =>
+    [DISPATCH_FUNCTION_NAME]: onCall({ timeoutSeconds: TIMEOUT_SECONDS, memory: "512MiB" }, (request) =>
       dispatchRequest(request, dependencies),
+    ),
+    ...createTriggers(dependencies.database),
+    ...mapValues(SCHEDULED_JOBS, ({ schedule, run }) =>
+      onSchedule({ schedule, timeoutSeconds: TIMEOUT_SECONDS }, () => run(dependencies, Date.now())),
     ),
     ...createIntegrationFunctions(dependencies),
   };

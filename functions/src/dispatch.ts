@@ -7,6 +7,7 @@ import { customerHandlers } from "./customers/handlers";
 import { importHandlers } from "./imports/handlers";
 import { integrationHandlers } from "./integration/handlers";
 import type { CallableHandlers, CallContext, ServerDependencies } from "./lib/context";
+import { parseInput } from "./lib/input";
 import { getRecord } from "./lib/records";
 import { orderHandlers } from "./orders/handlers";
 import { sessionHandlers } from "./session/handlers";
@@ -28,12 +29,6 @@ const envelopeSchema = z.object({
   name: z.enum(Object.keys(CALLABLES) as CallableName[]),
   input: z.unknown(),
 });
-
-function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input);
-  if (!result.success) throw new RefusalError("invalid_input", z.prettifyError(result.error));
-  return result.data;
-}
 
 /** A token outlives a deactivation or a demotion by up to an hour, so the profile has to agree with it. */
 async function authenticateCaller(database: Firestore, auth: DispatchRequest["auth"]): Promise<Profile> {

@@ -30,3 +30,10 @@ export type CallableHandler<Name extends CallableName> = (
 ) => Promise<CallableOutput<Name>>;
 
 export type CallableHandlers<Contracts> = { [Name in keyof Contracts & CallableName]: CallableHandler<Name> };
+
+export interface ScheduledJob {
+  /** A Cloud Scheduler expression, evaluated in UTC. */
+  schedule: string;
+  /** Must be safe to repeat and to run concurrently with itself. */
+  run: (dependencies: ServerDependencies, now: Instant) => Promise<void>;
+}

@@ -1,4 +1,13 @@
 import type { CallableHandlers } from "../lib/context";
+import { approveOrder, rejectOrder, reportOrderMistake } from "./decide-order";
+import { markOrderDelivered } from "./deliver-order";
+import { submitOrder } from "./submit-order";
 import type { orderCallables } from "@domain";
 
-export const orderHandlers = {} as CallableHandlers<typeof orderCallables>;
+export const orderHandlers: CallableHandlers<typeof orderCallables> = {
+  submitOrder,
+  approveOrder,
+  rejectOrder,
+  reportOrderMistake,
+  deliverOrder: ({ order_id }, { database, now }) => markOrderDelivered(database, order_id, now),
+};

@@ -1,3 +1,4 @@
+import { buildSignInEvent } from "../activity/events";
 import type { CallableHandlers } from "../lib/context";
 import { getCompany } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
@@ -6,23 +7,12 @@ import { commitChange, type sessionCallables } from "@domain";
 export const sessionHandlers: CallableHandlers<typeof sessionCallables> = {
   async recordSignIn({ sign_in_id }, { database, actor, now }) {
     await runTransaction(database, async (transaction) => {
-      const eventId = `sign_in_${actor.id}_${sign_in_id}`;
-      if (await transaction.getRecord("activityEvents", eventId)) return;
+      const event = buildSignInEvent(actor, sign_in_id, now);
+      if (await transaction.getRecord("activityEvents", event.id)) return;
 
       if (actor.invitation !== "accepted")
         transaction.updateRecord("profiles", actor.id, { invitation: "accepted" });
-      transaction.setRecord("activityEvents", {
-        id: eventId,
-        user_id: actor.id,
-        team_id: actor.team_id,
-        kind: "sign_in",
-        entity_id: actor.id,
-        entity_label: "",
-        decision: null,
-        at: now,
-        lat: null,
-        lng: null,
-      });
+      transaction.setRecord("activityEvents", event);
     });
     return Date.now();
   },

@@ -1,0 +1,3 @@
+import type { ScheduledJob } from "../lib/context";
+
+export const integrationJobs = {} satisfies Record<string, ScheduledJob>;

@@ -1,0 +1,32 @@
+import type { Firestore } from "firebase-admin/firestore";
+import { onDocumentCreated, onDocumentWritten } from "firebase-functions/firestore";
+import { recordCustomerAdded, recordTaskDone, syncVisitEvents } from "./activity/record-events";
+import { updateLastVisit } from "./customers/last-visit";
+import { updateFigures } from "./figures/update-figures";
+import { decodeWrite, type RecordWrite } from "./lib/record-write";
+import { decodeRecord, type EditableCollection } from "@domain";
+
+type WriteHandler<C extends EditableCollection> = (
+  database: Firestore,
+  write: RecordWrite<C>,
+) => Promise<void>;
+
+/** Triggers run at least once and in no order, so every handler is idempotent and order-independent. */
+export function createTriggers(database: Firestore): Record<string, unknown> {
+  function createWriteTrigger<C extends EditableCollection>(collection: C, handlers: WriteHandler<C>[]) {
+    return onDocumentWritten({ document: `${collection}/{id}`, retry: true }, async ({ data }) => {
+      if (!data) return;
+      const write = decodeWrite(collection, data.before, data.after);
+      await Promise.all(handlers.map((handleWrite) => handleWrite(database, write)));
+    });
+  }
+
+  return {
+    onCustomerCreated: onDocumentCreated({ document: "customers/{id}", retry: true }, async ({ data }) => {
+      if (data) await recordCustomerAdded(database, decodeRecord<"customers">(data.data()));
+    }),
+    onOrderWritten: createWriteTrigger("orders", [updateFigures]),
+    onTaskWritten: createWriteTrigger("tasks", [updateFigures, recordTaskDone]),
+    onVisitWritten: createWriteTrigger("visits", [updateFigures, syncVisitEvents, updateLastVisit]),
+  };
+}
