@@ -1,7 +1,8 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, openSync } from "node:fs";
-import { mkdir, readFile, rm, symlink, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readFile, rm, symlink, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import { delay } from "es-toolkit";
 import { bundleFunctions } from "../../functions/bundle";
@@ -105,6 +106,9 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   );
   if (options.watchFunctions) await bundler.watch();
 
+  // The export on exit locates its hub through a file in TMPDIR, which concurrent suites would overwrite.
+  // TMPDIR also holds Unix sockets, whose path length limit `directory` could exceed.
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "roundbook-"));
   const logPath = path.join(directory, "emulators.log");
   const logDescriptor = openSync(logPath, "w");
   const child = spawn("firebase", buildArguments(options), {
@@ -116,6 +120,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
       ...process.env,
       ...NO_METADATA_ENVIRONMENT,
       XDG_CONFIG_HOME: directory,
+      TMPDIR: temporaryDirectory,
       NO_UPDATE_NOTIFIER: "1",
       npm_config_offline: "true",
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
@@ -124,7 +129,10 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
       INTERNAL_SYSTEM_PORT: String(ports.internalSystem),
     },
   });
-  const exit = once(child, "exit").finally(() => bundler.dispose());
+  const exit = once(child, "exit").finally(async () => {
+    await bundler.dispose();
+    await rm(temporaryDirectory, { recursive: true, force: true });
+  });
   await waitUntilReady(child, logPath);
 
   async function stop(): Promise<void> {

@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import type { DevSettings } from "../settings";
+import { LocationSection } from "./location-section";
+import { LoginsSection } from "./logins-section";
+import { NetworkSection } from "./network-section";
+import { PhoneFrame } from "./phone-frame";
+
+export function Desktop({ settings }: { settings: DevSettings }): ReactElement {
+  return (
+    <main className="dev-controls dev-desktop">
+      <PhoneFrame />
+      <aside aria-label="Development panel">
+        <header className="dev-row">
+          <h1>Roundbook development</h1>
+          <a href="/" target="_blank" rel="noopener">
+            Open another phone
+          </a>
+        </header>
+        <NetworkSection />
+        <LocationSection />
+        <LoginsSection logins={settings.logins} />
+      </aside>
+    </main>
+  );
+}

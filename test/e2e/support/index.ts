@@ -1,0 +1,5 @@
+export { expect } from "@playwright/test";
+export { allowConsoleErrors } from "./console-errors";
+export * from "./files";
+export * from "./fixtures";
+export * from "./phone";
