@@ -1,7 +1,6 @@
 export * from "./accounts";
 export * from "./calendar";
 export * from "./callables";
-export * from "./catalog";
 export * from "./changes/apply-change";
 export * from "./changes/change";
 export * from "./changes/commit-change";

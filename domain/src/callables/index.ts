@@ -1,7 +1,7 @@
 import type { z } from "zod";
 import { accountCallables, type AccountRefusalReason } from "./accounts";
 import { catalogCallables, type CatalogRefusalReason } from "./catalog";
-import { importCallables, type ImportRefusalReason } from "./imports";
+import { importCallables } from "./imports";
 import { integrationCallables, type IntegrationRefusalReason } from "./integration";
 import { customerCallables, orderCallables, type SalesRefusalReason } from "./sales";
 import { sessionCallables } from "./session";
@@ -32,8 +32,4 @@ export type CallableInput<Name extends CallableName> = z.input<(typeof CALLABLES
 export type CallableOutput<Name extends CallableName> = z.output<(typeof CALLABLES)[Name]["output"]>;
 
 export type CallableRefusalReason =
-  | SalesRefusalReason
-  | AccountRefusalReason
-  | CatalogRefusalReason
-  | IntegrationRefusalReason
-  | ImportRefusalReason;
+  SalesRefusalReason | AccountRefusalReason | CatalogRefusalReason | IntegrationRefusalReason;

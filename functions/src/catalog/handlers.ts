@@ -1,4 +1,5 @@
 import type { CallableHandlers } from "../lib/context";
+import { saveProduct, setProductActive } from "./products";
 import type { catalogCallables } from "@domain";
 
-export const catalogHandlers = {} as CallableHandlers<typeof catalogCallables>;
+export const catalogHandlers: CallableHandlers<typeof catalogCallables> = { saveProduct, setProductActive };

@@ -1,0 +1,36 @@
+import { chunk, compact, uniq } from "es-toolkit";
+import type { Firestore } from "firebase-admin/firestore";
+import { queryRecords } from "../lib/records";
+import type { Collection, FieldName, Filter, IndexField, RecordQuery, Records } from "@domain";
+
+/** Firestore's limit for the "in" operator. */
+const MAX_IN_VALUE_COUNT = 30;
+const MAX_RANGE_RECORDS_PER_VALUE = 2;
+
+/**
+ * Returns every record of `query` whose `field` is one of `values`, and possibly others. It reads the range
+ * that the values span in one query, and asks for each value only if that range holds many other records.
+ */
+export async function queryByValues<C extends Collection>(
+  database: Firestore,
+  query: RecordQuery<C>,
+  field: FieldName<C> | IndexField,
+  values: (string | undefined)[],
+): Promise<Records[C][]> {
+  const sortedValues = uniq(compact(values)).sort();
+  const [lowestValue] = sortedValues;
+  const highestValue = sortedValues.at(-1);
+  if (lowestValue === undefined || highestValue === undefined) return [];
+
+  const narrowQuery = (...filters: Filter<C>[]) => ({ ...query, filters: [...query.filters, ...filters] });
+  const limit = sortedValues.length * MAX_RANGE_RECORDS_PER_VALUE;
+  const rangeQuery = narrowQuery([field, ">=", lowestValue], [field, "<=", highestValue]);
+  const recordsInRange = await queryRecords(database, { ...rangeQuery, limit });
+  if (recordsInRange.length < limit) return recordsInRange;
+
+  const valueQueries = chunk(sortedValues, MAX_IN_VALUE_COUNT).map((group) =>
+    narrowQuery([field, "in", group]),
+  );
+  const results = await Promise.all(valueQueries.map((valueQuery) => queryRecords(database, valueQuery)));
+  return results.flat();
+}
