@@ -1,4 +1,5 @@
 export * from "./deletion";
 export * from "./open-work";
+export * from "./password";
 export * from "./redaction";
 export * from "./user";

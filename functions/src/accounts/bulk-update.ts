@@ -1,15 +1,9 @@
-import { retry } from "es-toolkit";
-import { GrpcStatus, type Firestore, type Query, type QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type { Firestore, Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import { retryOnConflict, writeIfUnchanged } from "../lib/optimistic";
 import { buildQuery, buildUpdate } from "../lib/records";
 import { decodeRecord, type Collection, type FieldName, type RecordQuery, type Records } from "@domain";
 
 const PAGE_SIZE = 500;
-const MAX_RETRY_COUNT = 20;
-const CONFLICT_STATUSES: unknown[] = [
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-  GrpcStatus.ABORTED,
-];
 
 export interface BulkUpdate<C extends Collection> extends Pick<RecordQuery<C>, "collection" | "filters"> {
   /** The only fields that are fetched, and so the only ones that `buildFields` may read. */
@@ -24,10 +18,6 @@ interface PageResult {
   cursor: QueryDocumentSnapshot | undefined;
 }
 
-function isWriteConflict(error: unknown): boolean {
-  return error instanceof Error && "code" in error && CONFLICT_STATUSES.includes(error.code);
-}
-
 async function updatePage<C extends Collection>(
   pageQuery: Query,
   update: BulkUpdate<C>,
@@ -38,7 +28,7 @@ async function updatePage<C extends Collection>(
   for (const document of documents) {
     const fields = update.buildFields(decodeRecord<C>(document.data()));
     if (fields === null) continue;
-    batch.update(document.ref, buildUpdate(fields), { lastUpdateTime: document.updateTime });
+    writeIfUnchanged(batch, document, buildUpdate(fields));
     updatedCount += 1;
   }
   if (updatedCount > 0) await batch.commit();
@@ -58,10 +48,7 @@ export async function updateRecords<C extends Collection>(
   let cursor: PageResult["cursor"];
   do {
     const pageQuery = cursor ? query.startAfter(cursor) : query;
-    const page = await retry(() => updatePage(pageQuery, update), {
-      retries: MAX_RETRY_COUNT,
-      shouldRetry: isWriteConflict,
-    });
+    const page = await retryOnConflict(() => updatePage(pageQuery, update));
     updatedCount += page.updatedCount;
     cursor = page.cursor;
   } while (cursor);
