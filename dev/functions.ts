@@ -3,8 +3,10 @@ import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { requestPasswordEmail } from "../functions/src/accounts/password-email";
 import { createFunctions } from "../functions/src/create-functions";
+import type { ServerDependencies } from "../functions/src/lib/context";
 import { API_KEY } from "../test/emulator/suite";
 import { getDevIntegrationSettings } from "./internal-system/settings";
+import { createJobRunner } from "./job-runner";
 
 // With K_SERVICE set, Google's auth library assumes Cloud Run and queries the cloud metadata address.
 delete process.env.K_SERVICE;
@@ -15,9 +17,11 @@ const identityToolkit = {
   apiKey: API_KEY,
 };
 
-module.exports = createFunctions({
+const dependencies: ServerDependencies = {
   database: getFirestore(app),
   auth: getAuth(app),
   sendPasswordLink: (email) => requestPasswordEmail(identityToolkit, email),
   getIntegrationSettings: () => getDevIntegrationSettings(Number(process.env.INTERNAL_SYSTEM_PORT)),
-});
+};
+
+module.exports = { ...createFunctions(dependencies), ...createJobRunner(dependencies) };
