@@ -1,4 +1,4 @@
-import { compact, countBy, uniq } from "es-toolkit";
+import { compact, countBy, uniq, without } from "es-toolkit";
 import { getMonthKey, type DayKey, type MonthKey } from "@domain";
 import { writeAuthUser } from "../../functions/src/accounts/auth-user";
 import { rebuildMonthFigures } from "../../functions/src/figures/rebuild-month";
@@ -23,7 +23,7 @@ export async function storeCompany(
     await server.auth.createUser({ uid: profile.id, email: profile.email, password });
     await writeAuthUser(server.auth, profile);
   }
-  for (const collection of Object.keys(company) as GeneratedCollection[]) {
+  for (const collection of without(Object.keys(company) as GeneratedCollection[], "settings")) {
     await server.insertRecords(collection, company[collection]);
   }
 
@@ -34,4 +34,6 @@ export async function storeCompany(
   for (const month of uniq(listCountedMonths([...company.orders, ...company.visits, ...company.tasks]))) {
     await rebuildMonthFigures(server.database, month);
   }
+  // Written last, because its presence tells `npm run dev` that the seed is complete.
+  await server.insertRecords("settings", company.settings);
 }

@@ -133,10 +133,15 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     await bundler.dispose();
     await rm(temporaryDirectory, { recursive: true, force: true });
   });
+  function interrupt(): void {
+    if (!child.killed) child.kill("SIGINT");
+  }
+  process.once("exit", interrupt);
   await waitUntilReady(child, logPath);
 
   async function stop(): Promise<void> {
-    if (!child.killed) child.kill("SIGINT");
+    process.off("exit", interrupt);
+    interrupt();
     await exit;
   }
   return { ports, logPath, stop };

@@ -13,3 +13,14 @@ export async function findFreePorts<Name extends string>(
   await Promise.all(servers.map((server) => once(server.close(), "close")));
   return zipObject(names, ports);
 }
+
+export async function isPortFree(port: number): Promise<boolean> {
+  const server = createServer();
+  try {
+    await once(server.listen(port, LOOPBACK_HOST), "listening");
+  } catch {
+    return false;
+  }
+  await once(server.close(), "close");
+  return true;
+}

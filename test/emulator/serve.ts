@@ -1,10 +1,10 @@
-import { once } from "node:events";
 import { rm, writeFile } from "node:fs/promises";
 import { startEmulators } from "./launcher";
 import { SHARED_SUITE_PATH } from "./shared-suite";
+import { waitForStopSignal } from "./stop-signal";
 
 async function serveEmulators(): Promise<void> {
-  const stopSignal = Promise.race(["SIGINT", "SIGTERM", "SIGHUP"].map((signal) => once(process, signal)));
+  const stopSignal = waitForStopSignal();
   const suite = await startEmulators({ name: "shared", watchFunctions: true });
   await writeFile(SHARED_SUITE_PATH, JSON.stringify(suite));
   console.log(`Test runs reuse these emulators until Ctrl-C (process ${process.pid}). Log: ${suite.logPath}`);
