@@ -19,6 +19,35 @@ function defineNodeProject(displayName, directories, overrides) {
   };
 }
 
+/** Prefixes of the packages that publish JSX, Flow or ES modules for React Native. */
+const UNCOMPILED_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@?firebase",
+  "@react-navigation",
+  "@rn-primitives",
+  "@sentry",
+  "@shopify/flash-list",
+  "@tabler",
+  "gifted-charts-core",
+];
+
+function defineNativeProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/test/native"],
+    testMatch: ["**/*.test.{ts,tsx}"],
+    resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper: { "\\.css$": "<rootDir>/test/native/support/empty-module.ts" },
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`],
+    setupFilesAfterEnv: ["./test/native/support/jest-setup.ts"],
+    clearMocks: true,
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -27,5 +56,8 @@ module.exports = {
       globalSetup: "./test/emulator/jest-setup.ts",
       globalTeardown: "./test/emulator/jest-teardown.ts",
     }),
+    defineNativeProject("ios"),
+    defineNativeProject("android"),
+    defineNodeProject("release", ["release"]),
   ],
 };

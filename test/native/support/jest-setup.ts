@@ -1,0 +1,33 @@
+import "react-native-gesture-handler/jestSetup";
+import { NativeModules } from "react-native";
+import { resetFileSystem } from "./file-system-mock";
+import { netInfoModule, pinningModule, resetNetwork } from "./network-mock";
+import { resetSecureStore } from "./secure-store-mock";
+
+Object.defineProperties(NativeModules, {
+  RNCNetInfo: { value: netInfoModule },
+  SslPublicKeyPinning: { value: pinningModule },
+});
+
+jest.mock("expo-file-system", () => jest.requireActual("./file-system-mock"));
+jest.mock("expo-secure-store", () => jest.requireActual("./secure-store-mock"));
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// No test in this project reaches a server.
+globalThis.fetch = jest.fn(() => Promise.reject(new TypeError("Network request failed")));
+
+beforeEach(() => {
+  resetFileSystem();
+  resetNetwork();
+  resetSecureStore();
+});
