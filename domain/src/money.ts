@@ -43,8 +43,9 @@ export type AmountReading = { cents: Cents } | { problem: AmountProblem };
 const CURRENCY_MARK = /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})|(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})$/u;
 /** "1,234" and "1.234" are a thousand in one convention and a little over one in the other. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
-const DECIMAL_POINT_NUMBER = /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{2,3})*[, '’]\d{3})(?:\.(\d{0,2})0*)?$/;
-const DECIMAL_COMMA_NUMBER = /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d{0,2})0*)?$/;
+/** Both capture the whole part, its grouping mark, which is the same throughout, and the fraction. */
+const DECIMAL_POINT_NUMBER = /^(\d*|[1-9]\d{0,2}([, '’])(?:\d{2,3}\2)*\d{3})(?:\.(\d{0,2})0*)?$/;
+const DECIMAL_COMMA_NUMBER = /^(\d*|[1-9]\d{0,2}([. '’])(?:\d{3}\2)*\d{3})(?:,(\d{0,2})0*)?$/;
 
 /** Reads an amount typed with either decimal separator, optional grouping and an optional currency mark. */
 export function readAmount(text: string): AmountReading {
@@ -54,7 +55,7 @@ export function readAmount(text: string): AmountReading {
   const match = DECIMAL_POINT_NUMBER.exec(numberText) ?? DECIMAL_COMMA_NUMBER.exec(numberText);
   if (!match || !/\d/.test(numberText)) return { problem: "amount_invalid" };
 
-  const [, wholePart = "", fractionPart = ""] = match;
+  const [, wholePart = "", , fractionPart = ""] = match;
   const cents = Number(wholePart.replace(/\D/g, "") + fractionPart.padEnd(2, "0"));
   return cents > LIMITS.amountCents ? { problem: "amount_too_large" } : { cents };
 }

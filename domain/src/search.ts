@@ -71,7 +71,9 @@ function listPrefixes(text: string): string[] {
 export function buildSearchKeys({ name, phone = "" }: Searchable): string[] {
   const phoneKey = getPhoneKey(phone);
   const phoneSuffixes = range(phoneKey.length).map((index) => phoneKey.slice(index));
-  return uniq([...getSearchWords(name), ...phoneSuffixes].flatMap(listPrefixes));
+  // The query "24/7" could be part of a phone number, so its key is "247".
+  const nameNumbers = stripPhonePunctuation(name).match(/\d+/g) ?? [];
+  return uniq([...getSearchWords(name), ...nameNumbers, ...phoneSuffixes].flatMap(listPrefixes));
 }
 
 /** The most selective stored key for `query`, or null for an empty query. `matchesSearch` checks the rest. */

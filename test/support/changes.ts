@@ -40,3 +40,18 @@ export function buildDeleteChange<C extends EditableCollection>(
 ): Change<C> {
   return { ...buildUpdateChange(collection, record, {}, editedAt), operation: "delete" };
 }
+
+/** The same author's next edit of the record that `earlier` changed. */
+export function buildNextChange<C extends EditableCollection>(
+  earlier: Change<C>,
+  fields: Change<C>["fields"],
+  editedAt = earlier.edited_at + 1,
+): Change<C> {
+  const change = buildUpdateChange(
+    earlier.collection,
+    { id: earlier.record_id, revision: earlier.id },
+    fields,
+    editedAt,
+  );
+  return { ...change, known_revisions: [...earlier.known_revisions, earlier.id] };
+}
