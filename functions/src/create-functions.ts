@@ -5,6 +5,7 @@ import { dispatchRequest } from "./dispatch";
 import { createIntegrationFunctions } from "./integration/functions";
 import { SCHEDULED_JOBS } from "./jobs";
 import type { ServerDependencies } from "./lib/context";
+import { isAccountDeactivated } from "./session/account-status";
 import { createTriggers } from "./triggers";
 import { DISPATCH_FUNCTION_NAME } from "@domain";
 
@@ -16,6 +17,7 @@ export function createFunctions(dependencies: ServerDependencies): Record<string
     [DISPATCH_FUNCTION_NAME]: onCall({ timeoutSeconds: TIMEOUT_SECONDS, memory: "512MiB" }, (request) =>
       dispatchRequest(request, dependencies),
     ),
+    isAccountDeactivated: onCall(({ data }) => isAccountDeactivated(dependencies.database, data)),
     ...createTriggers(dependencies.database),
     ...mapValues(SCHEDULED_JOBS, ({ schedule, run }) =>
       onSchedule({ schedule, timeoutSeconds: TIMEOUT_SECONDS }, () => run(dependencies, Date.now())),

@@ -1,6 +1,6 @@
 import type { Firestore } from "firebase-admin/firestore";
 import { onDocumentCreated, onDocumentWritten } from "firebase-functions/firestore";
-import { recordCustomerAdded, recordTaskDone, syncVisitEvents } from "./activity/record-events";
+import { recordCustomerAdded, syncEvents } from "./activity/record-events";
 import { updateLastVisit } from "./customers/last-visit";
 import { updateFigures } from "./figures/update-figures";
 import { decodeWrite, type RecordWrite } from "./lib/record-write";
@@ -26,7 +26,7 @@ export function createTriggers(database: Firestore): Record<string, unknown> {
       if (data) await recordCustomerAdded(database, decodeRecord<"customers">(data.data()));
     }),
     onOrderWritten: createWriteTrigger("orders", [updateFigures]),
-    onTaskWritten: createWriteTrigger("tasks", [updateFigures, recordTaskDone]),
-    onVisitWritten: createWriteTrigger("visits", [updateFigures, syncVisitEvents, updateLastVisit]),
+    onTaskWritten: createWriteTrigger("tasks", [updateFigures, syncEvents]),
+    onVisitWritten: createWriteTrigger("visits", [updateFigures, syncEvents, updateLastVisit]),
   };
 }

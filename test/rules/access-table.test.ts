@@ -73,6 +73,7 @@ const ROWS = [
   defineRow("tombstones", buildEmptyRecord, { get: ALL_STAFF }),
   defineRow("visitLocks", ({ id }) => ({ id, visit_id: null }), { get: OWNER }),
   defineRow("counters", buildEmptyRecord, {}),
+  defineRow("recordKeys", buildEmptyRecord, {}),
 ];
 
 describe.each(ROWS)("$title", ({ collection, buildRecord, getFilters, expected }) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { chunk } from "es-toolkit";
 import type { Auth } from "firebase-admin/auth";
-import type { Firestore } from "firebase-admin/firestore";
+import { getFirestore, type Firestore } from "firebase-admin/firestore";
 import {
   COMPANY_ID,
   DISPATCH_FUNCTION_NAME,
@@ -35,10 +35,10 @@ export class TestServer {
   readonly auth: Auth;
   readonly close: () => Promise<void>;
 
-  constructor(ports: EmulatorPorts) {
+  constructor(ports: EmulatorPorts, databaseId?: string) {
     const connection = connectAdmin(ports);
     this.ports = ports;
-    this.database = connection.database;
+    this.database = databaseId ? getFirestore(connection.auth.app, databaseId) : connection.database;
     this.auth = connection.auth;
     this.close = connection.close;
   }
@@ -116,7 +116,7 @@ export class TestServer {
   }
 }
 
-async function postJson(url: string, body: object, headers?: Record<string, string>) {
+export async function postJson(url: string, body: object, headers?: Record<string, string>) {
   const response = await fetch(url, {
     method: "POST",
     headers: { "Content-Type": "application/json", ...headers },

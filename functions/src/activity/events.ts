@@ -8,9 +8,13 @@ function buildEvent(fields: EventFields): ActivityEvent {
   return { id: `${fields.kind}_${fields.entity_id}`, decision: null, lat: null, lng: null, ...fields };
 }
 
+export function getSignInEventId(userId: string, signInId: string): string {
+  return `sign_in_${userId}_${signInId}`;
+}
+
 export function buildSignInEvent({ id, team_id }: Actor, signInId: string, at: Instant): ActivityEvent {
   const event = buildEvent({ kind: "sign_in", user_id: id, team_id, entity_id: id, entity_label: "", at });
-  return { ...event, id: `${event.id}_${signInId}` };
+  return { ...event, id: getSignInEventId(id, signInId) };
 }
 
 /** An imported customer, whose `created_by` is null, has no event. */

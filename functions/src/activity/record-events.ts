@@ -4,45 +4,41 @@ import type { RecordWrite } from "../lib/record-write";
 import { buildDocument, getReference } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { buildCustomerEvents, buildTaskEvents, buildVisitEvents } from "./events";
-import type { ActivityEvent, Customer, Visit } from "@domain";
+import type { ActivityEvent, Customer, Records } from "@domain";
 
-async function storeEvents(database: Firestore, events: ActivityEvent[]): Promise<void> {
-  for (const event of events) {
-    await getReference(database, "activityEvents", event.id).set(buildDocument("activityEvents", event));
-  }
-}
+type SyncedCollection = "tasks" | "visits";
 
-export async function recordCustomerAdded(database: Firestore, customer: Customer): Promise<void> {
-  await storeEvents(database, buildCustomerEvents(customer));
-}
+const EVENT_BUILDERS: { [C in SyncedCollection]: (record: Records[C]) => ActivityEvent[] } = {
+  tasks: buildTaskEvents,
+  visits: buildVisitEvents,
+};
 
-/** "done" is a final status, so only the write that reaches it has an event. */
-export async function recordTaskDone(
-  database: Firestore,
-  { before, after }: RecordWrite<"tasks">,
-): Promise<void> {
-  if (after && before?.status !== "done") await storeEvents(database, buildTaskEvents(after));
-}
-
-function listVisitEvents(visit: Visit | null): ActivityEvent[] {
-  return visit ? buildVisitEvents(visit) : [];
+function listEvents<C extends SyncedCollection>(collection: C, record: Records[C] | null): ActivityEvent[] {
+  return record ? EVENT_BUILDERS[collection](record) : [];
 }
 
 /**
- * Makes the visit's events match the stored visit, not `after`: a late trigger must not restore an undone
- * check-in or an erased position.
+ * Makes the record's events match the stored record, not `after`: a late trigger must not restore an undone
+ * check-in or what an anonymization erased.
  */
-export async function syncVisitEvents(
+export async function syncEvents<C extends SyncedCollection>(
   database: Firestore,
-  { id, before, after }: RecordWrite<"visits">,
+  { collection, id, before, after }: RecordWrite<C>,
 ): Promise<void> {
-  const previousEvents = listVisitEvents(before);
-  if (isEqual(previousEvents, listVisitEvents(after))) return;
+  const previousEvents = listEvents(collection, before);
+  if (isEqual(previousEvents, listEvents(collection, after))) return;
 
   await runTransaction(database, async (transaction) => {
-    const events = listVisitEvents(await transaction.getRecord("visits", id));
+    const events = listEvents(collection, await transaction.getRecord(collection, id));
     const obsoleteEvents = differenceBy(previousEvents, events, (event) => event.id);
     for (const event of events) transaction.setRecord("activityEvents", event);
     for (const event of obsoleteEvents) transaction.deleteRecord("activityEvents", event.id);
   });
+}
+
+/** The event describes the customer as created, so it stays with that team after a handover. */
+export async function recordCustomerAdded(database: Firestore, customer: Customer): Promise<void> {
+  for (const event of buildCustomerEvents(customer)) {
+    await getReference(database, "activityEvents", event.id).set(buildDocument("activityEvents", event));
+  }
 }

@@ -19,6 +19,7 @@ import {
   RefusalError,
   repriceLines,
   type Actor,
+  type Customer,
   type Order,
   type Repricing,
 } from "@domain";
@@ -32,11 +33,12 @@ function requireConfirmedOrder(snapshot: DocumentSnapshot, revision: string, act
   return order;
 }
 
-function assertCustomerAvailable(snapshot: DocumentSnapshot, actor: Actor): void {
+function requireLiveCustomer(snapshot: DocumentSnapshot, actor: Actor): Customer {
   const customer = decodeSnapshot<"customers">(snapshot);
   if (customer?.deleted_at !== null || !canAccess(actor, getOwnership("customers", customer))) {
     throw new RefusalError("customer_unavailable");
   }
+  return customer;
 }
 
 /** The rules cannot check a draft's lines, so they are validated here. */
@@ -62,13 +64,14 @@ async function commitSubmission(
   ]);
   const storedOrder = requireConfirmedOrder(orderSnapshot, pricedDraft.revision, actor);
   if (storedOrder.status !== "draft") return storedOrder;
-  assertCustomerAvailable(customerSnapshot, actor);
+  const customer = requireLiveCustomer(customerSnapshot, actor);
 
   const storedCounter = counterSnapshot.data() as OrderCounter | undefined;
   const counter: OrderCounter = { sequence: (storedCounter?.sequence ?? 0) + 1 };
   const order: Order = {
     ...storedOrder,
     ...priceOrder(pricedDraft.lines),
+    team_id: customer.team_id,
     status: "submitted",
     number: orderNumber(new Date(now), timeZone, counter.sequence),
     submitted_at: now,

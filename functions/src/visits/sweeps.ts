@@ -1,30 +1,13 @@
-import type { Firestore, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type { Firestore } from "firebase-admin/firestore";
+import { updateRecords } from "../accounts/bulk-update";
 import type { ServerDependencies } from "../lib/context";
-import { retryOnConflict, writeIfUnchanged } from "../lib/optimistic";
-import { buildQuery, buildUpdate, getCompany } from "../lib/records";
+import { getCompany, queryRecords } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
-import { getDayKey, MAX_VISIT_DURATION_MS, updateVisitLock, type Filter, type Instant } from "@domain";
+import { getDayKey, MAX_VISIT_DURATION_MS, updateVisitLock, type Instant, type Visit } from "@domain";
 
 type SweepDependencies = Pick<ServerDependencies, "database">;
 
-const PAGE_SIZE = 200;
-
-/** Needs no cursor, because `updatePage` makes each visit of its page stop matching `filters`. */
-async function sweepVisits(
-  database: Firestore,
-  filters: Filter<"visits">[],
-  updatePage: (documents: QueryDocumentSnapshot[]) => Promise<unknown>,
-): Promise<void> {
-  const query = buildQuery(database, { collection: "visits", filters, limit: PAGE_SIZE });
-  let visitCount: number;
-  do {
-    visitCount = await retryOnConflict(async () => {
-      const page = await query.get();
-      if (!page.empty) await updatePage(page.docs);
-      return page.size;
-    });
-  } while (visitCount === PAGE_SIZE);
-}
+const STALE_VISIT_PAGE_SIZE = 50;
 
 function closeVisitIfStale(database: Firestore, visitId: string, now: Instant): Promise<void> {
   return runTransaction(database, async (transaction) => {
@@ -39,26 +22,31 @@ function closeVisitIfStale(database: Firestore, visitId: string, now: Instant): 
   });
 }
 
-export function closeStaleVisits({ database }: SweepDependencies, now: Instant): Promise<void> {
-  const filters: Filter<"visits">[] = [
-    ["status", "==", "in_progress"],
-    ["check_in_at", "<=", now - MAX_VISIT_DURATION_MS],
-  ];
-  return sweepVisits(database, filters, (documents) =>
-    Promise.all(documents.map(({ id }) => closeVisitIfStale(database, id, now))),
-  );
+export async function closeStaleVisits({ database }: SweepDependencies, now: Instant): Promise<void> {
+  let page: Visit[];
+  // Needs no cursor, because a closed visit no longer matches the query.
+  do {
+    page = await queryRecords(database, {
+      collection: "visits",
+      filters: [
+        ["status", "==", "in_progress"],
+        ["check_in_at", "<=", now - MAX_VISIT_DURATION_MS],
+      ],
+      limit: STALE_VISIT_PAGE_SIZE,
+    });
+    await Promise.all(page.map(({ id }) => closeVisitIfStale(database, id, now)));
+  } while (page.length === STALE_VISIT_PAGE_SIZE);
 }
 
 export async function markMissedVisits({ database }: SweepDependencies, now: Instant): Promise<void> {
   const company = await getCompany(database);
-  const filters: Filter<"visits">[] = [
-    ["status", "==", "planned"],
-    ["day", "<", getDayKey(now, company.time_zone)],
-  ];
-  const update = buildUpdate<"visits">({ status: "missed" });
-  await sweepVisits(database, filters, (documents) => {
-    const batch = database.batch();
-    for (const document of documents) writeIfUnchanged(batch, document, update);
-    return batch.commit();
+  await updateRecords(database, {
+    collection: "visits",
+    filters: [
+      ["status", "==", "planned"],
+      ["day", "<", getDayKey(now, company.time_zone)],
+    ],
+    fieldMask: ["day"],
+    buildFields: () => ({ status: "missed" as const }),
   });
 }
