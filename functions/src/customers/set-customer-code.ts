@@ -1,7 +1,8 @@
 import { requireAccess } from "../lib/access";
 import type { CallableHandler } from "../lib/context";
+import { writeKeyHolder } from "../lib/record-keys";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
-import { foldText, RefusalError } from "@domain";
+import { foldText, getPrimaryKey, RefusalError } from "@domain";
 
 /** A soft-deleted customer keeps its code for its orders, but does not reserve it. */
 async function assertCodeAvailable(
@@ -30,5 +31,8 @@ export const setCustomerCode: CallableHandler<"setCustomerCode"> = (
 
     const updatedCustomer = { ...customer, code };
     transaction.setRecord("customers", updatedCustomer);
+    if (code !== null) {
+      writeKeyHolder(database, transaction, getPrimaryKey("customers", updatedCustomer), customer_id);
+    }
     return updatedCustomer;
   });
