@@ -7,3 +7,21 @@ export class ConnectionError extends Error {
 export class StorageError extends Error {
   override readonly name = "StorageError";
 }
+
+export type AuthFailure =
+  | "wrong_credentials"
+  | "account_deactivated"
+  | "too_many_attempts"
+  | "link_expired"
+  | "link_invalid"
+  | "weak_password";
+
+export class AuthError extends Error {
+  override readonly name = "AuthError";
+  readonly failure: AuthFailure;
+
+  constructor(failure: AuthFailure) {
+    super(`Authentication failed with "${failure}"`);
+    this.failure = failure;
+  }
+}

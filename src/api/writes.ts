@@ -1,0 +1,72 @@
+import { doc, runTransaction, serverTimestamp, type Firestore, type Transaction } from "firebase/firestore";
+import {
+  commitChange,
+  encodeRecord,
+  type Change,
+  type ChangeEnvironment,
+  type ChangeResult,
+  type RecordTransaction,
+} from "@domain";
+import { ConnectionError } from "@/lib/errors";
+import type { CallFunction } from "./callables";
+import { decodeDocument } from "./reads";
+import { awaitRequest, RulesDenialError } from "./request";
+
+export interface WriteApi {
+  /** One attempt that fails without a connection. `setDoc` would instead hang and commit on reconnection. */
+  runTransaction: <Result>(run: (transaction: RecordTransaction) => Promise<Result>) => Promise<Result>;
+  /** `ownerId` is the owner of the changed record. */
+  sendChange: (change: Change, ownerId: string, environment: ChangeEnvironment) => Promise<ChangeResult>;
+}
+
+function wrapTransaction(firestore: Firestore, transaction: Transaction): RecordTransaction {
+  return {
+    async getRecord(collection, id) {
+      return decodeDocument(await transaction.get(doc(firestore, collection, id)));
+    },
+    setRecord(collection, record) {
+      transaction.set(doc(firestore, collection, record.id), {
+        ...encodeRecord(collection, record),
+        synced_at: serverTimestamp(),
+      });
+    },
+    deleteRecord(collection, id) {
+      transaction.delete(doc(firestore, collection, id));
+    },
+  };
+}
+
+export function createWriteApi(firestore: Firestore, callFunction: CallFunction): WriteApi {
+  async function runRecordTransaction<Result>(
+    run: (transaction: RecordTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    let isAbandoned = false;
+    async function runUnlessAbandoned(transaction: Transaction): Promise<Result> {
+      const result = await run(wrapTransaction(firestore, transaction));
+      // The caller has been told that the write failed, so it must not be committed now.
+      if (isAbandoned) throw new ConnectionError("The transaction's reads exceeded the request timeout");
+      return result;
+    }
+
+    try {
+      return await awaitRequest(runTransaction(firestore, runUnlessAbandoned, { maxAttempts: 1 }));
+    } finally {
+      isAbandoned = true;
+    }
+  }
+
+  return {
+    runTransaction: runRecordTransaction,
+
+    async sendChange(change, ownerId, environment) {
+      if (ownerId === environment.actor.id && change.operation !== "delete") {
+        try {
+          return await runRecordTransaction((transaction) => commitChange(transaction, change, environment));
+        } catch (error) {
+          if (!(error instanceof RulesDenialError)) throw error;
+        }
+      }
+      return callFunction("commitChange", change);
+    },
+  };
+}
