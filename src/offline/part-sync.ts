@@ -1,0 +1,116 @@
+import { noop, orderBy, unionBy } from "es-toolkit";
+import { SECOND_MS, type Collection, type Instant, type RecordQuery } from "@domain";
+import type { Observer, QueryResult, ReadApi } from "@/api/reads";
+import type { Unsubscribe } from "@/services/types";
+import { listenWithRetry, type ListenerState } from "./listen-with-retry";
+import { getResultKey, type CachedResult, type RecordCache } from "./record-cache";
+
+/** A write can commit this long after the `synced_at` that it was given. */
+const COMMIT_MARGIN_MS = 5 * SECOND_MS;
+
+export interface SyncDependencies {
+  backend: ReadApi;
+  cache: RecordCache;
+  getNow: () => Instant;
+}
+
+interface PartSyncOptions<C extends Collection> extends SyncDependencies {
+  name: string;
+  query: RecordQuery<C>;
+  isIncremental: boolean;
+  onStateChange: (state: ListenerState) => void;
+}
+
+/** Keeps one part of the working set equal to the server's records, from construction until `stop`. */
+export class PartSync<C extends Collection> {
+  private readonly options: PartSyncOptions<C>;
+  private readonly serverQuery: RecordQuery<C>;
+  private unsubscribe: Unsubscribe | undefined;
+  private needsFullFetch: boolean;
+
+  constructor(options: PartSyncOptions<C>) {
+    this.options = options;
+    this.serverQuery = { collection: options.query.collection, filters: options.query.filters };
+    this.needsFullFetch = this.getCachedResult() === undefined;
+    this.listen();
+  }
+
+  stop(): void {
+    this.unsubscribe?.();
+    this.unsubscribe = undefined;
+  }
+
+  /** An incremental listener cannot see a record leave, so a lower count on the server causes a full fetch. */
+  verifyCount(): void {
+    if (!this.options.isIncremental) return;
+    // After a failure, the next reconnection or return to the foreground verifies again.
+    this.options.backend.countRecords(this.serverQuery).then((serverCount) => {
+      if (!this.unsubscribe || this.needsFullFetch) return;
+      if (serverCount >= (this.getCachedResult()?.records.length ?? 0)) return;
+      this.needsFullFetch = true;
+      this.listen();
+    }, noop);
+  }
+
+  private listen(): void {
+    const { backend, isIncremental, onStateChange } = this.options;
+    this.stop();
+    this.unsubscribe = listenWithRetry<QueryResult<C>>({
+      subscribe: (observer) =>
+        isIncremental
+          ? this.subscribeToChanges(observer)
+          : backend.listenToRecords(this.serverQuery, observer),
+      onData: (result) => (isIncremental ? this.storeChanges(result) : this.storeResult(result)),
+      onStateChange: (state) => {
+        onStateChange(state);
+        if (state.phase === "live") this.verifyCount();
+      },
+    });
+  }
+
+  private subscribeToChanges(observer: Observer<QueryResult<C>>): Unsubscribe {
+    const { backend } = this.options;
+    const listenFromCache = () =>
+      backend.listenToRecords(this.serverQuery, observer, this.getCachedResult()?.syncedAt);
+    if (!this.needsFullFetch) return listenFromCache();
+
+    let isCancelled = false;
+    let unsubscribe = noop;
+    backend.fetchRecords(this.serverQuery).then(
+      (result) => {
+        if (isCancelled) return;
+        this.storeResult(result);
+        this.needsFullFetch = false;
+        unsubscribe = listenFromCache();
+      },
+      (error) => {
+        if (!isCancelled) observer.onError(error);
+      },
+    );
+    return () => {
+      isCancelled = true;
+      unsubscribe();
+    };
+  }
+
+  private storeChanges({ records, syncedAt }: QueryResult<C>): void {
+    if (records.length === 0) return;
+    const cachedRecords = this.getCachedResult()?.records ?? [];
+    this.storeResult({ records: unionBy(records, cachedRecords, ({ id }) => id), syncedAt });
+  }
+
+  private storeResult({ records, syncedAt }: QueryResult<C>): void {
+    const { cache, getNow, name, query } = this.options;
+    const [sortField, direction] = query.sort ?? ["id", "asc"];
+    cache.setResult(getResultKey(name, query.collection), {
+      query,
+      records: orderBy(records, [sortField, "id"], [direction]),
+      syncedAt: Math.min(syncedAt, getNow() - COMMIT_MARGIN_MS),
+    });
+  }
+
+  private getCachedResult(): CachedResult<C> | undefined {
+    const { cache, name, query } = this.options;
+    return cache.getResult(getResultKey(name, query.collection));
+  }
+}
