@@ -1,0 +1,79 @@
+import { Portal, PortalHost } from "@rn-primitives/portal";
+import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
+
+const TOP_MARGIN = 24;
+
+const useOverlayStore = create(() => ({ openCount: 0 }));
+
+function useAndroidBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+interface OverlayProps {
+  label: string;
+  /** Positions the panel. */
+  className: string;
+  panelClassName: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal panel that is open while it is mounted. It is a portal, because iOS cannot present one native modal
+ * while it dismisses another. A portal renders one pass late, so keep a text input's state inside `children`.
+ */
+export function Overlay({ label, className, panelClassName, onClose, children }: OverlayProps): ReactElement {
+  const id = useId();
+  const insets = useSafeAreaInsets();
+  useAndroidBackButton(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    useOverlayStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+    return () => useOverlayStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+  }, []);
+
+  return (
+    <Portal name={id}>
+      <KeyboardAvoidingView key={id} behavior="padding" style={StyleSheet.absoluteFill}>
+        <View className={`flex-1 items-center ${className}`} style={{ paddingTop: insets.top + TOP_MARGIN }}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onClose}
+            className={`w-full max-w-content shrink overflow-hidden border-border bg-card ${panelClassName}`}
+          >
+            {children}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+/** Renders the overlays above `children`, which it hides from screen readers while one is open. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useOverlayStore(({ openCount }) => openCount > 0);
+  return (
+    <>
+      <View aria-hidden={isCovered} collapsable={false} className="flex-1">
+        {children}
+      </View>
+      <PortalHost />
+    </>
+  );
+}

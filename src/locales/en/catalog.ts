@@ -1,0 +1,5 @@
+export const catalog = {
+  refusals: {
+    sku_taken: "sku_taken",
+  },
+};

@@ -1,0 +1,5 @@
+export const integration = {
+  refusals: {
+    integration_not_configured: "integration_not_configured",
+  },
+};

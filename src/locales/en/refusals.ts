@@ -1,0 +1,18 @@
+export const refusals = {
+  account_inactive: "Account deactivated",
+  stale_token: "Your access could not be confirmed. Try again in a moment.",
+  forbidden: "You are not allowed to do this. Ask your manager.",
+  not_found: "This no longer exists, or it belongs to someone else.",
+  invalid_input: "Some values are not valid. Check them and try again.",
+  invalid_status_move: "The status has changed meanwhile, so this is no longer possible.",
+  record_deleted: "Someone deleted this meanwhile.",
+  customer_unavailable: "The customer was deleted or is no longer yours.",
+  owner_unavailable: "That person is no longer active in your team. Choose someone else.",
+  order_locked: "The order has been submitted and can no longer be changed.",
+  visit_in_progress: "End current visit first",
+  visit_already_started: "This visit has already been started.",
+  code_taken: "Another customer has this code.",
+  order_changed: "The order has changed since you saw it. Check it and submit again.",
+  order_already_decided: "Someone else has already decided this order.",
+  order_flagged: "The rep has reported a mistake in this order. Read the note first.",
+};

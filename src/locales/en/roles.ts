@@ -1,0 +1,5 @@
+export const roles = {
+  rep: "Rep",
+  manager: "Manager",
+  admin: "Admin",
+};

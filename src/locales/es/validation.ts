@@ -1,0 +1,25 @@
+import type { validation as english } from "../en/validation";
+
+export const validation: typeof english = {
+  invalid: "Este valor no es válido.",
+  required: "Este dato es obligatorio.",
+  name_too_long: "Usa como máximo {{nameLength, number}} caracteres.",
+  address_too_long: "Usa como máximo {{addressLength, number}} caracteres.",
+  code_too_long: "Usa como máximo {{codeLength, number}} caracteres.",
+  notes_too_long: "Usa como máximo {{notesLength, number}} caracteres.",
+  message_too_long: "Usa como máximo {{messageLength, number}} caracteres.",
+  reason_too_short: "Escribe un motivo de al menos {{minReasonLength}} caracteres.",
+  email_invalid: "Escribe un correo como nombre@empresa.com.",
+  phone_invalid: "Escribe de {{minPhoneDigits}} a {{maxPhoneDigits}} dígitos, con un + opcional delante.",
+  date_invalid: "Elige una fecha válida.",
+  amount_invalid: "Escribe un importe como 12,50, con dos decimales como máximo.",
+  amount_ambiguous: "Podrían ser miles o decimales. Escríbelo como 1234 o 1.234,00.",
+  amount_too_large: "El importe máximo es {{maxAmount, number}}.",
+  quantity_invalid: "Escribe una cantidad entera de 1 a {{quantity, number}}.",
+  discount_invalid: "Escribe un descuento de 0 a {{discountPercent}} %, con dos decimales como máximo.",
+  lines_required: "Añade al menos un producto.",
+  too_many_lines: "Un pedido puede tener como máximo {{orderLineCount}} líneas.",
+  currency_invalid: "Escribe un código de tres letras como EUR o USD.",
+  time_zone_invalid: "Escribe una zona horaria como Europe/Madrid.",
+  team_required: "Los comerciales y responsables necesitan un equipo.",
+};

@@ -1,0 +1,7 @@
+import type { StackParams } from "@/navigation/types";
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}
