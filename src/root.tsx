@@ -1,19 +1,52 @@
-import "../global.css";
-import type { ReactElement } from "react";
-import { Text } from "react-native";
+import { useEffect, type ReactElement } from "react";
+import { useStore } from "zustand";
+import { createBackend } from "@/api/backend";
 import type { FirebaseConnection } from "@/api/connection";
-import { ServicesContext } from "@/contexts/services-context";
+import { AppShell } from "@/components/shell/app-shell";
+import { SessionContext, useSession } from "@/contexts/session-context";
+import { WorkspaceProvider } from "@/contexts/workspace-provider";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import { getDeviceLocale, i18n } from "@/lib/i18n";
+import { SignedInNavigator } from "@/navigation/signed-in-navigator";
+import { SignedOutNavigator } from "@/navigation/signed-out-navigator";
 import type { Services } from "@/services/types";
+import { Session } from "@/session/session";
 
 export interface RootProps {
   services: Services;
   firebase: FirebaseConnection;
 }
 
-export function Root({ services }: RootProps): ReactElement {
+function SessionNavigator(): ReactElement {
+  const state = useStore(useSession().store);
+  const profileLocale = state.status === "signed_in" ? state.account.profile.locale : null;
+
+  useEffect(() => {
+    void i18n.changeLanguage(profileLocale ?? getDeviceLocale());
+  }, [profileLocale]);
+
+  if (state.status === "signed_out") return <SignedOutNavigator />;
   return (
-    <ServicesContext value={services}>
-      <Text className="text-2xl font-bold">Roundbook</Text>
-    </ServicesContext>
+    <WorkspaceProvider key={state.workspace.id} account={state.account} workspace={state.workspace}>
+      <SignedInNavigator />
+    </WorkspaceProvider>
+  );
+}
+
+function SessionLoader({ services, firebase }: RootProps): ReactElement | null {
+  const session = useAsyncValue(() => Session.restore(createBackend(firebase), services));
+  if (!session) return null;
+  return (
+    <SessionContext value={session}>
+      <SessionNavigator />
+    </SessionContext>
+  );
+}
+
+export function Root({ services, firebase }: RootProps): ReactElement {
+  return (
+    <AppShell services={services}>
+      <SessionLoader services={services} firebase={firebase} />
+    </AppShell>
   );
 }

@@ -1,0 +1,3 @@
+export function DeletionRequestCard(): null {
+  return null;
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ButtonProps } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { useServices } from "@/contexts/services-context";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { Screen, type ScreenProps } from "./screen";
+import { ActionBar } from "./scroll-content";
+
+/** Leaves room for the error text under the focused field. */
+const FIELD_CLEARANCE = 40;
+
+interface FormAction<Output> extends Omit<ButtonProps, "onPress"> {
+  /** Gets the validated values. It may navigate away; if it rejects, the form keeps its values. */
+  onSubmit: (values: Output) => Promise<unknown>;
+}
+
+interface FormTemplateProps<Values extends FieldValues, Output> extends ScreenProps {
+  form: UseFormReturn<Values, unknown, Output>;
+  actions: FormAction<Output>[];
+  /** Shown above the buttons. */
+  summary?: ReactNode;
+  onDiscard?: () => void;
+  /** For a form whose values are kept when the user leaves it. */
+  isAutosaved?: boolean;
+}
+
+/** Fields that scroll clear of the keyboard, an action bar, and a question before edits are discarded. */
+export function FormTemplate<Values extends FieldValues, Output>({
+  form,
+  actions,
+  summary,
+  onDiscard,
+  isAutosaved = false,
+  children,
+  ...screenProps
+}: FormTemplateProps<Values, Output>): ReactElement {
+  const { playHaptic } = useServices();
+  const insets = useSafeAreaInsets();
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+  const { isDirty } = useFormState({ control: form.control });
+  const runSave = useDiscardGuard(isDirty && !isAutosaved, onDiscard);
+
+  const buttons = actions.map(({ onSubmit, ...button }) => ({
+    ...button,
+    onPress: () => runSave(form.handleSubmit(onSubmit, () => playHaptic("error"))),
+  }));
+
+  return (
+    <Screen {...screenProps}>
+      <KeyboardAwareScrollView
+        keyboardShouldPersistTaps="handled"
+        bottomOffset={actionBarHeight + FIELD_CLEARANCE}
+      >
+        <View className="gap-3 p-4">{children}</View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height)}
+      >
+        <ActionBar>
+          {summary}
+          <ButtonRow buttons={buttons} />
+        </ActionBar>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { RouteTable } from "../types";
+
+export type MessageParams = { Channel: { id: string } };
+
+export const messageRoutes = {} as RouteTable<MessageParams>;
