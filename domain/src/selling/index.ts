@@ -1,1 +1,2 @@
-export {};
+export * from "./order-form";
+export * from "./product-search";

@@ -1,0 +1,94 @@
+import IconPackage from "@tabler/icons-react-native/IconPackage";
+import { partition, xorBy } from "es-toolkit";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { Product } from "@domain";
+import { RecordList } from "@/components/templates/record-list";
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { ListRow, type RowSelection } from "@/components/ui/list-row";
+import { SearchInput } from "@/components/ui/search-input";
+import { Text } from "@/components/ui/text";
+import { useFormatter } from "@/contexts/formatter-context";
+import { useCustomer } from "@/hooks/customers/use-customer";
+import { useProductIndex } from "@/hooks/use-product-index";
+import { joinDetails } from "@/lib/format";
+import { mapQueryState } from "@/lib/query-state";
+
+interface ProductPickerProps {
+  /** What this customer last bought comes first. */
+  customerId: string;
+  orderedProductIds: string[];
+  onAdd: (products: Product[]) => void;
+}
+
+/** The content of a tall sheet. The selection is kept across searches. */
+export function ProductPicker({ customerId, orderedProductIds, onAdd }: ProductPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const [searchText, setSearchText] = useState("");
+  const [selectedProducts, setSelectedProducts] = useState<Product[]>([]);
+  const lastBoughtIds = new Set(
+    useCustomer(customerId).data?.last_order?.lines.map((line) => line.product_id),
+  );
+
+  const products = mapQueryState(useProductIndex(), ({ searchProducts }) => {
+    const activeProducts = searchProducts(searchText).filter((product) => product.active);
+    return partition(activeProducts, ({ id }) => lastBoughtIds.has(id)).flat();
+  });
+
+  function getSelection(product: Product): RowSelection | null {
+    if (orderedProductIds.includes(product.id)) return null;
+    return {
+      role: "checkbox",
+      isSelected: selectedProducts.some(({ id }) => id === product.id),
+      onToggle: () => setSelectedProducts((current) => xorBy(current, [product], ({ id }) => id)),
+    };
+  }
+
+  return (
+    <>
+      <View className="border-b border-border p-3">
+        <SearchInput placeholder={t("orders.searchProducts")} value={searchText} onChange={setSearchText} />
+      </View>
+      <View className="flex-1">
+        <RecordList
+          query={products}
+          isFiltered={searchText !== ""}
+          getSelection={getSelection}
+          getSectionTitle={
+            lastBoughtIds.size > 0
+              ? ({ id }) => t(lastBoughtIds.has(id) ? "orders.lastBought" : "orders.otherProducts")
+              : undefined
+          }
+          empty={{
+            icon: IconPackage,
+            title: t("orders.noProducts"),
+            description: t("orders.noProductsHint"),
+          }}
+          renderRow={(product) => (
+            <ListRow
+              title={product.name}
+              subtitle={joinDetails(product.sku, product.unit)}
+              trailing={
+                orderedProductIds.includes(product.id) ? (
+                  <Badge tone="neutral" label={t("orders.inOrder")} />
+                ) : (
+                  <Text variant="label">{formatMoney(product.unit_price)}</Text>
+                )
+              }
+            />
+          )}
+        />
+      </View>
+      <View className="border-t border-border p-3">
+        <Button
+          label={t("orders.addSelected", { count: selectedProducts.length })}
+          isDisabled={selectedProducts.length === 0}
+          onPress={() => onAdd(selectedProducts)}
+        />
+      </View>
+    </>
+  );
+}

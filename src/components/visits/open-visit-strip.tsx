@@ -1,0 +1,3 @@
+export function OpenVisitStrip(): null {
+  return null;
+}

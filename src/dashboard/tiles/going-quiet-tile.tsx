@@ -1,0 +1,3 @@
+export function GoingQuietTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlannedVisitsTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StartVisitTile(): null {
+  return null;
+}

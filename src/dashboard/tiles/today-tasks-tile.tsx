@@ -1,0 +1,3 @@
+export function TodayTasksTile(): null {
+  return null;
+}
