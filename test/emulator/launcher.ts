@@ -10,14 +10,14 @@ import { findFreePorts } from "./ports";
 import { LOOPBACK_HOST, NO_METADATA_ENVIRONMENT, PORT_NAMES, PROJECT_ID, type EmulatorPorts } from "./suite";
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
-/** Ignored by git. Holds one working directory for each emulator suite. */
+/** Ignored by git. Holds logs, builds and saved emulator data. */
 export const LOCAL_DIRECTORY = path.join(PROJECT_DIRECTORY, ".local");
 
 const READY_MESSAGE = "All emulators ready";
 const POLL_INTERVAL_MS = 200;
 
 export interface EmulatorOptions {
-  /** The suite's directory under `LOCAL_DIRECTORY`. Suites with different names can run concurrently. */
+  /** The suite's log directory under `LOCAL_DIRECTORY`. Suites with different names can run concurrently. */
   name: string;
   emulators?: ("auth" | "firestore" | "functions")[];
   /** Data is imported from this directory if it exists, and exported to it on `stop`. */
@@ -56,7 +56,6 @@ async function writeJson(filePath: string, value: object): Promise<void> {
 }
 
 async function prepareDirectory(directory: string, ports: EmulatorPorts): Promise<void> {
-  await rm(directory, { recursive: true, force: true });
   await writeJson(path.join(directory, "firebase.json"), buildFirebaseConfig(ports));
   // These settings turn off the CLI's usage reports and its message-of-the-day request.
   await writeJson(path.join(directory, "configstore/firebase-tools.json"), {
@@ -96,7 +95,8 @@ async function waitUntilReady(child: ChildProcess, logPath: string): Promise<voi
 
 /** Starts an emulator suite on free loopback ports, with the functions built from dev/functions.ts. */
 export async function startEmulators(options: EmulatorOptions): Promise<EmulatorSuite> {
-  const directory = path.join(LOCAL_DIRECTORY, options.name);
+  // Not under `LOCAL_DIRECTORY`: the CLI does not reload functions whose path includes a hidden directory.
+  const directory = await mkdtemp(path.join(tmpdir(), "roundbook-"));
   const ports = await findFreePorts(PORT_NAMES);
   await prepareDirectory(directory, ports);
 
@@ -106,10 +106,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   );
   if (options.watchFunctions) await bundler.watch();
 
-  // The export on exit locates its hub through a file in TMPDIR, which concurrent suites would overwrite.
-  // TMPDIR also holds Unix sockets, whose path length limit `directory` could exceed.
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "roundbook-"));
-  const logPath = path.join(directory, "emulators.log");
+  const logPath = path.join(LOCAL_DIRECTORY, options.name, "emulators.log");
+  await mkdir(path.dirname(logPath), { recursive: true });
   const logDescriptor = openSync(logPath, "w");
   const child = spawn("firebase", buildArguments(options), {
     cwd: directory,
@@ -120,7 +118,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
       ...process.env,
       ...NO_METADATA_ENVIRONMENT,
       XDG_CONFIG_HOME: directory,
-      TMPDIR: temporaryDirectory,
+      // The export on exit locates its hub through a file in TMPDIR, which concurrent suites must not share.
+      TMPDIR: directory,
       NO_UPDATE_NOTIFIER: "1",
       npm_config_offline: "true",
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
@@ -131,7 +130,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   });
   const exit = once(child, "exit").finally(async () => {
     await bundler.dispose();
-    await rm(temporaryDirectory, { recursive: true, force: true });
+    await rm(directory, { recursive: true, force: true });
   });
   function interrupt(): void {
     if (!child.killed) child.kill("SIGINT");
