@@ -1,1 +1,2 @@
-export {};
+export * from "./activity";
+export * from "./pace";
