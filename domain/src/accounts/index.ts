@@ -1,3 +1,4 @@
+export * from "./company";
 export * from "./deletion";
 export * from "./open-work";
 export * from "./password";

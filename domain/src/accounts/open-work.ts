@@ -26,3 +26,7 @@ export function getOpenWorkQuery<C extends EditableCollection>(
     filters: [...getScopeFilters(collection, actor, { ownerId }), OPEN_WORK_FILTERS[collection]],
   };
 }
+
+export function hasOpenWork(counts: OpenWorkCounts | undefined): boolean {
+  return counts !== undefined && Object.values(counts).some((count) => count > 0);
+}

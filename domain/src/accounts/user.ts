@@ -14,6 +14,20 @@ export type UserFields = z.infer<typeof userFieldsSchema>;
 export const newUserSchema = userFieldsSchema.safeExtend({ email: emailSchema });
 export type NewUser = z.infer<typeof newUserSchema>;
 
+export type UserStatus = "active" | "invited" | "unsent" | "deactivated" | "anonymized";
+
+const STATUSES_BY_INVITATION = { unsent: "unsent", sent: "invited", accepted: "active" } as const;
+
+export function getUserStatus({ anonymized, active, invitation }: Profile): UserStatus {
+  if (anonymized) return "anonymized";
+  return active ? STATUSES_BY_INVITATION[invitation] : "deactivated";
+}
+
+/** True from the creation of an account until its first sign-in or its deactivation. */
+export function isInvited({ active, invitation }: Profile): boolean {
+  return active && invitation !== "accepted";
+}
+
 export function isActiveAdmin({ active, role }: Profile): boolean {
   return active && role === "admin";
 }

@@ -1,7 +1,8 @@
 import { z } from "zod";
+import { teamFieldsSchema } from "../accounts/company";
 import type { OpenWorkCounts } from "../accounts/open-work";
 import { newUserSchema, userFieldsSchema } from "../accounts/user";
-import { idSchema, nameSchema, reasonSchema } from "../fields";
+import { idSchema, reasonSchema } from "../fields";
 import { SUPERVISOR_ROLES } from "../permissions";
 import { companyFieldsSchema, type Company, type Team } from "../records/company";
 import { COMPANY_CHANNEL } from "../records/message";
@@ -27,8 +28,8 @@ export interface InvitationCounts {
 export interface CompanyOptions {
   /** True once an order has been submitted, which fixes the currency and the time zone. */
   is_locked: boolean;
-  currencies: { code: string; name: string }[];
-  time_zones: string[];
+  currency: { value: string; label: string }[];
+  time_zone: { value: string; label: string }[];
 }
 
 /** A team's id also names its message channel. */
@@ -65,7 +66,7 @@ export const accountCallables = {
   /** Creates or renames. The caller generates a new team's id, so that a repeated call creates one team. */
   saveTeam: {
     roles: ["admin"],
-    input: z.object({ team_id: teamIdSchema, name: nameSchema }),
+    input: teamFieldsSchema.extend({ team_id: teamIdSchema }),
     output: z.custom<Team>(),
   },
   deleteTeam: { roles: ["admin"], input: z.object({ team_id: teamIdSchema }), output: z.void() },

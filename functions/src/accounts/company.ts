@@ -1,24 +1,28 @@
+import { union } from "es-toolkit";
 import type { CallableHandler } from "../lib/context";
-import { queryRecords } from "../lib/records";
+import { getCompany, queryRecords } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
-import { COMPANY_ID, RefusalError, type RecordQuery } from "@domain";
+import { COMPANY_ID, RefusalError, SUBMITTED_ORDER_QUERY, type Locale } from "@domain";
 
-const SUBMITTED_ORDER_QUERY: RecordQuery<"orders"> = {
-  collection: "orders",
-  filters: [["status", "in", ["submitted", "approved", "rejected", "delivered"]]],
-  limit: 1,
-};
+/** Includes the zone's name, because some ids hold a city's former name: "Asia/Calcutta · India Standard Time". */
+function formatTimeZone(timeZone: string, locale: Locale): string {
+  const parts = new Intl.DateTimeFormat(locale, { timeZone, timeZoneName: "longGeneric" }).formatToParts();
+  const names = parts.filter(({ type }) => type === "timeZoneName").map(({ value }) => value);
+  return [timeZone.replaceAll("_", " "), ...names].join(" · ");
+}
 
 export const getCompanyOptions: CallableHandler<"getCompanyOptions"> = async ({ locale }, { database }) => {
-  const submittedOrders = await queryRecords(database, SUBMITTED_ORDER_QUERY);
+  const [company, submittedOrders] = await Promise.all([
+    getCompany(database),
+    queryRecords(database, SUBMITTED_ORDER_QUERY),
+  ]);
+  const currencies = union([company.currency], Intl.supportedValuesOf("currency"));
+  const timeZones = union([company.time_zone], Intl.supportedValuesOf("timeZone"));
   const currencyNames = new Intl.DisplayNames(locale, { type: "currency" });
   return {
     is_locked: submittedOrders.length > 0,
-    currencies: Intl.supportedValuesOf("currency").map((code) => ({
-      code,
-      name: currencyNames.of(code) ?? code,
-    })),
-    time_zones: Intl.supportedValuesOf("timeZone"),
+    currency: currencies.map((value) => ({ value, label: `${value} · ${currencyNames.of(value)}` })),
+    time_zone: timeZones.map((value) => ({ value, label: formatTimeZone(value, locale) })),
   };
 };
 

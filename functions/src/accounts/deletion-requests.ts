@@ -2,7 +2,7 @@ import type { CallableHandler } from "../lib/context";
 import { buildUpdate, getRecord, getReference } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { anonymizeUser } from "./anonymize";
-import { RefusalError } from "@domain";
+import { buildOpenDeletionRequest, RefusalError } from "@domain";
 
 export const recordDeletionRequest: CallableHandler<"recordDeletionRequest"> = (
   { user_id },
@@ -15,14 +15,7 @@ export const recordDeletionRequest: CallableHandler<"recordDeletionRequest"> = (
 
     const request = await transaction.getRecord("deletionRequests", user_id);
     if (request?.status === "open") return;
-    transaction.setRecord("deletionRequests", {
-      id: user_id,
-      user_id,
-      status: "open",
-      requested_at: now,
-      resolved_at: null,
-      note: "",
-    });
+    transaction.setRecord("deletionRequests", buildOpenDeletionRequest(user_id, now));
   });
 
 export const refuseDeletionRequest: CallableHandler<"refuseDeletionRequest"> = (

@@ -5,13 +5,9 @@ import { queryRecords } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { createAccount } from "./create-account";
 import { requireProfile, syncAuthUser } from "./profiles";
-import { newUserSchema, RefusalError, type InvitationCounts, type Profile } from "@domain";
+import { isInvited, newUserSchema, RefusalError, type InvitationCounts, type Profile } from "@domain";
 
 const CONCURRENT_EMAIL_COUNT = 10;
-
-function isInvited({ active, invitation }: Profile): boolean {
-  return active && invitation !== "accepted";
-}
 
 /** Has Firebase mail a password link. Resolves to false, leaving the profile unchanged, when that fails. */
 export async function sendInvitation(

@@ -55,9 +55,9 @@ describe("updateCompany", () => {
 
 describe("getCompanyOptions", () => {
   test("names the currencies in the requested locale", async () => {
-    const { currencies } = await server.callFunction(admin, "getCompanyOptions", { locale: "es" });
+    const options = await server.callFunction(admin, "getCompanyOptions", { locale: "es" });
 
-    expect(currencies).toContainEqual({ code: "MXN", name: "peso mexicano" });
+    expect(options.currency).toContainEqual({ value: "MXN", label: "MXN · peso mexicano" });
   });
 });
 
