@@ -3,6 +3,7 @@ import type { DevSettings } from "../settings";
 import { LocationSection } from "./location-section";
 import { LoginsSection } from "./logins-section";
 import { NetworkSection } from "./network-section";
+import { PasswordLinksSection } from "./password-links-section";
 import { PhoneFrame } from "./phone-frame";
 
 export function Desktop({ settings }: { settings: DevSettings }): ReactElement {
@@ -18,6 +19,7 @@ export function Desktop({ settings }: { settings: DevSettings }): ReactElement {
         </header>
         <NetworkSection />
         <LocationSection />
+        <PasswordLinksSection ports={settings.ports} />
         <LoginsSection logins={settings.logins} />
       </aside>
     </main>

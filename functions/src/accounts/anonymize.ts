@@ -1,6 +1,6 @@
 import { isEqual, mapValues } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
-import { updateRecords, type BulkUpdate } from "./bulk-update";
+import { updateRecords, type BulkUpdate } from "../lib/bulk-update";
 import { updateAccount, type AccountStores } from "./profiles";
 import {
   createRedactor,

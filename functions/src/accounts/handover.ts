@@ -1,5 +1,5 @@
 import type { CallableHandler, CallContext } from "../lib/context";
-import { updateRecords } from "./bulk-update";
+import { updateRecords } from "../lib/bulk-update";
 import { requireProfile } from "./profiles";
 import { syncWorkTeam } from "./team-change";
 import {

@@ -1,5 +1,5 @@
 import type { Firestore } from "firebase-admin/firestore";
-import { updateRecords } from "../accounts/bulk-update";
+import { updateRecords } from "../lib/bulk-update";
 import type { ServerDependencies } from "../lib/context";
 import { getCompany, queryRecords } from "../lib/records";
 import { runTransaction } from "../lib/transaction";

@@ -1,6 +1,7 @@
 import { WriteBatch } from "firebase-admin/firestore";
 import { getDayKey } from "@domain";
 import { completeDeletionRequest } from "../../../functions/src/accounts/deletion-requests";
+import { buildCallContext } from "../../support/callable-table";
 import { setUpTestServer } from "../../support/jest-server";
 import { buildCustomer, buildOrder, buildTask, buildVisit } from "../../support/records";
 import { waitUntil } from "../../support/wait-until";
@@ -89,7 +90,7 @@ describe("completeDeletionRequest", () => {
       .spyOn(WriteBatch.prototype, "commit")
       .mockImplementationOnce(commit)
       .mockRejectedValueOnce(new Error("UNAVAILABLE"));
-    const context = { database: server.database, auth: server.auth, now: Date.now() };
+    const context = buildCallContext(server, admin);
     await expect(completeDeletionRequest({ user_id: rep.id }, context)).rejects.toThrow("UNAVAILABLE");
 
     await callForUser("completeDeletionRequest", rep);

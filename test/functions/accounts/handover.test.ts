@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 import { WriteBatch } from "firebase-admin/firestore";
 import { handOverCustomers } from "../../../functions/src/accounts/handover";
+import { buildCallContext } from "../../support/callable-table";
 import { buildCreateChange } from "../../support/changes";
 import { setUpTestServer } from "../../support/jest-server";
 import {
@@ -45,7 +46,7 @@ function runHandoverWith(interfere) {
     await interfere();
     return commit.call(this);
   });
-  return handOverCustomers(buildInput(), { database: server.database, actor: manager, now: Date.now() });
+  return handOverCustomers(buildInput(), buildCallContext(server, manager));
 }
 
 async function insertOpenWork(forCustomer) {

@@ -3,6 +3,7 @@ import { range } from "es-toolkit";
 import { createAccount } from "../../../functions/src/accounts/create-account";
 import { inviteUser, sendUnsentInvitations } from "../../../functions/src/accounts/invitations";
 import { fetchPasswordLinks } from "../../emulator/password-links";
+import { buildCallContext } from "../../support/callable-table";
 import { setUpTestServer } from "../../support/jest-server";
 import { buildProfile } from "../../support/records";
 
@@ -24,7 +25,7 @@ async function countPasswordLinks(email) {
 
 function buildContextWithoutMail() {
   const sendPasswordLink = jest.fn().mockRejectedValue(new Error("QUOTA_EXCEEDED"));
-  return { database: server.database, auth: server.auth, actor: admin, now: Date.now(), sendPasswordLink };
+  return { ...buildCallContext(server, admin), sendPasswordLink };
 }
 
 describe("inviteUser", () => {

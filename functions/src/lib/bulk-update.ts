@@ -1,6 +1,6 @@
 import type { Firestore, Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
-import { retryOnConflict, writeIfUnchanged } from "../lib/optimistic";
-import { buildQuery, buildUpdate } from "../lib/records";
+import { retryOnConflict, writeIfUnchanged } from "./optimistic";
+import { buildQuery, buildUpdate } from "./records";
 import { decodeRecord, type Collection, type FieldName, type RecordQuery, type Records } from "@domain";
 
 const PAGE_SIZE = 500;
