@@ -1,1 +1,2 @@
-export {};
+export * from "./check-in";
+export * from "./round";

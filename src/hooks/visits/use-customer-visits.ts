@@ -1,0 +1,33 @@
+import { orderBy } from "es-toolkit";
+import { getScopeFilters, type Visit } from "@domain";
+import { useActor } from "@/contexts/account-context";
+import { mapQueryState, type QueryState } from "@/lib/query-state";
+import { useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
+
+const FIRST_PAGE_SIZE = 5;
+
+interface CustomerVisits {
+  /** The latest first. */
+  visits: QueryState<Visit[]>;
+  /** True when the history has never been fetched and cannot be now, so that the list starts today. */
+  isUpcomingOnly: boolean;
+}
+
+export function useCustomerVisits(customerId: string): CustomerVisits {
+  const serverVisits = useRecords({
+    collection: "visits",
+    filters: [...getScopeFilters("visits", useActor()), ["customer_id", "==", customerId]],
+    sort: ["day", "desc"],
+    limit: FIRST_PAGE_SIZE,
+  });
+  const upcomingVisits = mapQueryState(useWorkingSet("upcomingVisits"), (visits) =>
+    visits.filter(({ customer_id }) => customer_id === customerId),
+  );
+
+  const isUpcomingOnly = serverVisits.status === "offline" && Boolean(upcomingVisits.data?.length);
+  const visits = mapQueryState(isUpcomingOnly ? upcomingVisits : serverVisits, (records) =>
+    orderBy(records, ["day", ({ check_in_at }) => check_in_at ?? Infinity], ["desc"]),
+  );
+  return { visits, isUpcomingOnly };
+}
