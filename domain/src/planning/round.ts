@@ -15,3 +15,8 @@ export function listRound(visits: readonly Visit[], day: DayKey): Visit[] {
 export function isPlanned({ status }: Visit): boolean {
   return status === "planned";
 }
+
+/** By day. Within a day, started visits come first, by check-in, and the others follow in calling order. */
+export function sortVisitsChronologically(visits: readonly Visit[]): Visit[] {
+  return sortBy(visits, ["day", ({ check_in_at }) => check_in_at ?? Infinity, "plan_index", "created_at"]);
+}

@@ -6,7 +6,8 @@ import { useTranslation } from "react-i18next";
 import { Strip } from "@/components/ui/strip";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useNow } from "@/contexts/time-context";
-import { useRunningVisit, useShowRunningVisit } from "@/hooks/visits/use-running-visit";
+import { useRunningVisit } from "@/hooks/visits/use-running-visit";
+import { useShowVisit } from "@/hooks/visits/use-show-visit";
 
 /** The visit in progress, on every screen but its own. */
 export function OpenVisitStrip(): ReactElement | null {
@@ -15,7 +16,7 @@ export function OpenVisitStrip(): ReactElement | null {
   const route = useRoute();
   const now = useNow();
   const visit = useRunningVisit();
-  const showRunningVisit = useShowRunningVisit();
+  const showVisit = useShowVisit();
   if (!visit || (route.name === "Visit" && isEqual(route.params, { id: visit.id }))) return null;
 
   return (
@@ -24,7 +25,7 @@ export function OpenVisitStrip(): ReactElement | null {
       icon={IconMapPin}
       text={t("visits.visiting", { name: visit.customer_name })}
       detail={formatDuration(now - (visit.check_in_at ?? now))}
-      onPress={() => showRunningVisit(visit)}
+      onPress={() => showVisit(visit)}
     />
   );
 }

@@ -10,9 +10,9 @@ import { Button } from "@/components/ui/button";
 import { Card, CardBody } from "@/components/ui/card";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
-import { useCustomer } from "@/hooks/customers/use-customer";
 import { useCheckOutForm } from "@/hooks/visits/use-check-out-form";
 import { useVisitActions } from "@/hooks/visits/use-visit-actions";
+import { useVisitCustomer } from "@/hooks/visits/use-visit-customer";
 import { useVisitOrders } from "@/hooks/visits/use-visit-orders";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
@@ -27,7 +27,7 @@ export function RunningVisit({ visit }: { visit: Visit }): ReactElement {
   const { playHaptic } = useServices();
   const { editor } = useWorkspace();
   const { checkOut, undoCheckIn } = useVisitActions();
-  const customer = useCustomer(visit.customer_id).data;
+  const customer = useVisitCustomer(visit);
   const orders = useVisitOrders(visit);
   const { form, closeForm } = useCheckOutForm(visit, orders.length > 0);
 

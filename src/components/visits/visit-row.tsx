@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getVisitDuration, type Visit } from "@domain";
@@ -8,7 +7,7 @@ import { useActor } from "@/contexts/account-context";
 import { useFormatter } from "@/contexts/formatter-context";
 import { usePersonName } from "@/hooks/use-people";
 import { useDistanceText } from "@/hooks/visits/use-distance-text";
-import { useShowRunningVisit } from "@/hooks/visits/use-running-visit";
+import { useShowVisit } from "@/hooks/visits/use-show-visit";
 import { joinDetails } from "@/lib/format";
 import { VisitFlagBadges, VisitStatusBadge } from "./visit-badges";
 
@@ -23,10 +22,9 @@ interface VisitRowProps {
 export function VisitRow({ visit, omitsCustomer, omitsDay, omitsRep }: VisitRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatDuration, formatTime } = useFormatter();
-  const navigation = useNavigation();
   const actor = useActor();
   const getPersonName = usePersonName();
-  const showRunningVisit = useShowRunningVisit();
+  const showVisit = useShowVisit();
   const distanceText = useDistanceText(visit);
   const durationMs = visit.auto_closed ? null : getVisitDuration(visit);
   const dayText = !omitsDay && formatDay(visit.day);
@@ -37,11 +35,6 @@ export function VisitRow({ visit, omitsCustomer, omitsDay, omitsRep }: VisitRowP
     !omitsRep && visit.rep_id !== actor.id && getPersonName(visit.rep_id),
   );
 
-  function showVisit(): void {
-    if (visit.status === "in_progress") showRunningVisit(visit);
-    else navigation.navigate("Visit", { id: visit.id });
-  }
-
   return (
     <ListRow
       title={omitsCustomer ? joinDetails(dayText, outcomeText) : visit.customer_name}
@@ -49,7 +42,7 @@ export function VisitRow({ visit, omitsCustomer, omitsDay, omitsRep }: VisitRowP
         omitsCustomer ? joinDetails(details, distanceText) : joinDetails(dayText, details, outcomeText)
       }
       trailing={<VisitStatusBadge visit={visit} />}
-      onPress={showVisit}
+      onPress={() => showVisit(visit)}
     >
       <VisitFlagBadges visit={visit} />
       <UnsentMark recordId={visit.id} />

@@ -3,7 +3,8 @@ import { isPlanned, type Customer, type Visit } from "@domain";
 import { useServices } from "@/contexts/services-context";
 import { askConfirmation } from "@/lib/confirmation";
 import { useRound } from "./use-round";
-import { useRunningVisit, useShowRunningVisit } from "./use-running-visit";
+import { useRunningVisit } from "./use-running-visit";
+import { useShowVisit } from "./use-show-visit";
 import { useVisitActions } from "./use-visit-actions";
 
 /** Returns a function that checks in at a customer, on today's plan if there is one, and shows the visit. */
@@ -13,7 +14,7 @@ export function useStartVisit(): (customer: Customer) => Promise<void> {
   const { checkIn } = useVisitActions();
   const round = useRound().data;
   const runningVisit = useRunningVisit();
-  const showRunningVisit = useShowRunningVisit();
+  const showVisit = useShowVisit();
 
   function confirmReturn({ customer_name }: Visit): Promise<boolean> {
     return askConfirmation({
@@ -26,11 +27,11 @@ export function useStartVisit(): (customer: Customer) => Promise<void> {
   return async (customer) => {
     if (runningVisit) {
       if (runningVisit.customer_id === customer.id || (await confirmReturn(runningVisit)))
-        showRunningVisit(runningVisit);
+        showVisit(runningVisit);
       return;
     }
     const plan = round?.find((visit) => isPlanned(visit) && visit.customer_id === customer.id);
-    showRunningVisit(await checkIn(customer, plan));
+    showVisit(await checkIn(customer, plan));
     playHaptic("success");
   };
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { isPlanEditable } from "@domain";
 import { CustomerLinkCard } from "@/components/customers/customer-link-card";
 import { UnsentMark } from "@/components/offline/unsent-mark";
+import { PlanActions } from "@/components/plans/plan-actions";
 import { DetailTemplate } from "@/components/templates/detail-template";
 import { HeaderCard } from "@/components/ui/header-card";
 import { RunningVisit } from "@/components/visits/running-visit";
@@ -23,7 +25,11 @@ export function VisitScreen({ route }: RouteProps<"Visit">): ReactElement {
     return <RunningVisit key={query.data.id} visit={query.data} />;
 
   return (
-    <DetailTemplate title={t("visits.one")} query={query}>
+    <DetailTemplate
+      title={t("visits.one")}
+      query={query}
+      renderFooter={(visit) => isPlanEditable(visit) && <PlanActions visit={visit} />}
+    >
       {(visit) => (
         <>
           <HeaderCard

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { createPlanDaySchema, isSupervisor } from "@domain";
+import { PlanForm } from "@/components/plans/plan-form";
+import { RecordGate } from "@/components/templates/detail-template";
+import { useActor } from "@/contexts/account-context";
+import { useToday } from "@/contexts/time-context";
+import { useCustomer } from "@/hooks/customers/use-customer";
+import { mapQueryState } from "@/lib/query-state";
+import type { RouteProps } from "@/navigation/types";
+
+export function VisitPlanFormScreen({ route: { params = {} } }: RouteProps<"VisitPlanForm">): ReactElement {
+  const { t } = useTranslation();
+  const actor = useActor();
+  const today = useToday();
+  const query = mapQueryState(useCustomer(params.customerId), (customer) => ({
+    rep_id: isSupervisor(actor) ? (params.repId ?? customer?.owner_id ?? "") : actor.id,
+    day: createPlanDaySchema(today).catch(today).parse(params.day),
+    customers: customer ? [customer] : [],
+  }));
+  return (
+    <RecordGate title={t("plans.new")} query={query}>
+      {(defaultValues) => <PlanForm defaultValues={defaultValues} />}
+    </RecordGate>
+  );
+}
