@@ -16,6 +16,7 @@ export * from "./imports";
 export * from "./insights";
 export * from "./integration";
 export * from "./limits";
+export * from "./messages";
 export * from "./money";
 export * from "./permissions";
 export * from "./phone";

@@ -1,3 +1,6 @@
+import { sumBy } from "es-toolkit";
+import { useChannelSummaries } from "./use-channel-summaries";
+
 export function useUnreadCount(): number {
-  return 0;
+  return sumBy(useChannelSummaries().data ?? [], ({ unreadCount }) => unreadCount);
 }

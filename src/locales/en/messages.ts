@@ -1,1 +1,18 @@
-export const messages = {};
+export const messages = {
+  channel: "Channel",
+  companyChannel: "Whole company",
+  markAllRead: "Mark all as read",
+  unreadCount_one: "{{count, number}} unread message",
+  unreadCount_other: "{{count, number}} unread messages",
+  you: "You",
+  removed: "Message removed",
+  empty: "No messages yet",
+  emptyHint: "Write the first one. Everyone in this channel will see it.",
+  showEarlier: "Show earlier messages",
+  showLatest: "Go to the latest message",
+  message: "Message",
+  placeholder: "Write a message",
+  send: "Send",
+  notSent: "Message not sent",
+  counter: "{{length, number}} / {{limit, number}}",
+};

@@ -1,3 +1,5 @@
+import { TaskFormScreen } from "@/screens/tasks/task-form-screen";
+import { TaskScreen } from "@/screens/tasks/task-screen";
 import type { RouteTable } from "../types";
 
 export type TaskParams = {
@@ -5,4 +7,7 @@ export type TaskParams = {
   TaskForm: { id?: string; customerId?: string; title?: string } | undefined;
 };
 
-export const taskRoutes = {} as RouteTable<TaskParams>;
+export const taskRoutes: RouteTable<TaskParams> = {
+  Task: { component: TaskScreen, path: "tasks/:id" },
+  TaskForm: { component: TaskFormScreen, path: "task-form" },
+};

@@ -1,0 +1,3 @@
+export * from "./channels";
+export * from "./message-draft";
+export * from "./timeline";

@@ -1,0 +1,35 @@
+import { memoize } from "es-toolkit";
+import { DAY_MS, getDayKey, type DayKey, type Instant } from "../calendar";
+
+/** A date and a time of day with no time zone. */
+export interface WallTime {
+  day: DayKey;
+  /** "HH:mm" */
+  time: string;
+}
+
+const getTimeFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat("en-GB", { timeZone, hour: "2-digit", minute: "2-digit", hourCycle: "h23" }),
+);
+
+export function getWallTime(instant: Instant, timeZone: string): WallTime {
+  return { day: getDayKey(instant, timeZone), time: getTimeFormat(timeZone).format(instant) };
+}
+
+function parseAsUtc({ day, time }: WallTime): Instant {
+  return Date.parse(`${day}T${time}:00Z`);
+}
+
+/**
+ * The instant of `wallTime` in `timeZone`. A time that a daylight-saving change repeats resolves to its
+ * first occurrence, and a time that it skips moves forward by the length of the gap.
+ */
+export function resolveWallTime(wallTime: WallTime, timeZone: string): Instant {
+  const getOffset = (instant: Instant) => parseAsUtc(getWallTime(instant, timeZone)) - instant;
+  const utcInstant = parseAsUtc(wallTime);
+  const offsetBefore = getOffset(utcInstant - DAY_MS);
+  const offsetAfter = getOffset(utcInstant + DAY_MS);
+  const validOffset = [offsetBefore, offsetAfter].find((offset) => getOffset(utcInstant - offset) === offset);
+  return utcInstant - (validOffset ?? offsetBefore);
+}

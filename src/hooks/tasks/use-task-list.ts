@@ -1,0 +1,69 @@
+import { useMemo } from "react";
+import {
+  buildTaskListQuery,
+  getScopeFilters,
+  getTaskDay,
+  groupDueTasks,
+  isTaskOverdue,
+  matchesQuery,
+  mergeRecords,
+  type DueTasks,
+  type Task,
+  type TaskDay,
+  type TaskListName,
+} from "@domain";
+import { useActor, useCompany } from "@/contexts/account-context";
+import { useNow, useToday } from "@/contexts/time-context";
+import { mapQueryState, type QueryState } from "@/lib/query-state";
+import { usePendingUpdates } from "../data/use-outbox";
+import { useTotalCount } from "../data/use-record-count";
+import { PAGE_SIZE, useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
+
+function useTaskDay(): TaskDay {
+  const today = useToday();
+  const timeZone = useCompany().time_zone;
+  return useMemo(() => getTaskDay(today, timeZone), [today, timeZone]);
+}
+
+/** The user's own unfinished tasks that are due by the end of today. */
+export function useDueTasks(): QueryState<DueTasks> {
+  const today = useTaskDay();
+  return mapQueryState(useWorkingSet("unfinishedTasks"), (tasks) => groupDueTasks(tasks, today));
+}
+
+interface TaskList {
+  tasks: QueryState<Task[]>;
+  totalCount?: number;
+  /** True when the list has never been fetched and cannot be now, so that it holds only own and unsent tasks. */
+  isLocalOnly: boolean;
+}
+
+/** Without `assigneeId`, lists the tasks of everyone whom the user supervises. */
+export function useTaskList(listName: TaskListName, assigneeId: string | undefined): TaskList {
+  const actor = useActor();
+  const now = useNow();
+  const today = useTaskDay();
+  const scopeFilters = getScopeFilters("tasks", actor, { ownerId: assigneeId });
+  const query = { ...buildTaskListQuery(listName, scopeFilters, today), limit: PAGE_SIZE };
+  const isInWorkingSet = assigneeId === actor.id && listName !== "done";
+
+  const serverTasks = useRecords(query, { isEnabled: !isInWorkingSet });
+  const totalCount = useTotalCount(query, serverTasks);
+  const pendingUpdates = usePendingUpdates("tasks");
+  const localTasks = mapQueryState(useWorkingSet("unfinishedTasks"), (ownTasks) => {
+    const matchingTasks = ownTasks.filter((task) => matchesQuery(task, query));
+    return mergeRecords(matchingTasks, pendingUpdates, query);
+  });
+
+  const isLocalOnly = !isInWorkingSet && serverTasks.status === "offline" && Boolean(localTasks.data?.length);
+  const tasks = isInWorkingSet || isLocalOnly ? localTasks : serverTasks;
+  if (listName !== "overdue") return { tasks, totalCount, isLocalOnly };
+
+  const overdueTasks = mapQueryState(tasks, (dueTasks) =>
+    dueTasks.filter((task) => isTaskOverdue(task, now)),
+  );
+  // The result is sorted by due time, so no page after a task that is not yet due can hold an overdue one.
+  const mayHaveMore = overdueTasks.data?.length === tasks.data?.length;
+  return { tasks: { ...overdueTasks, loadMore: mayHaveMore ? tasks.loadMore : undefined }, isLocalOnly };
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Conversation } from "@/components/messages/conversation";
+import { RecordGate } from "@/components/templates/detail-template";
+import { useChannels } from "@/hooks/messages/use-channels";
+import { mapQueryState } from "@/lib/query-state";
+import type { RouteProps } from "@/navigation/types";
+
+export function ChannelScreen({ route }: RouteProps<"Channel">): ReactElement {
+  const { t } = useTranslation();
+  const query = mapQueryState(
+    useChannels(),
+    (channels) => channels.find(({ id }) => id === route.params.id) ?? null,
+  );
+  return (
+    <RecordGate title={t("messages.channel")} query={query}>
+      {(channel) => <Conversation key={channel.id} channel={channel} />}
+    </RecordGate>
+  );
+}
