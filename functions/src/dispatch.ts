@@ -11,6 +11,7 @@ import { parseInput } from "./lib/input";
 import { getRecord } from "./lib/records";
 import { orderHandlers } from "./orders/handlers";
 import { sessionHandlers } from "./session/handlers";
+import { targetHandlers } from "./targets/handlers";
 import { CALLABLES, RefusalError, type CallableContract, type CallableName, type Profile } from "@domain";
 
 type DispatchRequest = Pick<CallableRequest<unknown>, "auth" | "data">;
@@ -23,6 +24,7 @@ const HANDLERS: CallableHandlers<typeof CALLABLES> = {
   ...catalogHandlers,
   ...integrationHandlers,
   ...importHandlers,
+  ...targetHandlers,
 };
 
 const envelopeSchema = z.object({

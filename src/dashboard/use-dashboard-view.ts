@@ -11,6 +11,7 @@ export interface DashboardView {
   isCurrentMonth: boolean;
   /** The team that an admin has picked. Undefined is everything that the user may read. */
   teamId: string | undefined;
+  isCompanyWide: boolean;
   figures: QueryState<Figures[]>;
   onMonthChange: (month: MonthKey) => void;
   onTeamChange: (teamId: string | undefined) => void;
@@ -31,6 +32,7 @@ export function useDashboardView(): DashboardView {
     month,
     isCurrentMonth: month === currentMonth,
     teamId,
+    isCompanyWide: role === "admin" && teamId === undefined,
     figures: isUnsyncedMonth ? combineQueryStates([figures], []) : figures,
     onMonthChange: (newMonth) => setEarlierMonth(newMonth === currentMonth ? undefined : newMonth),
     onTeamChange: setTeamId,

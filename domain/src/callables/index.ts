@@ -5,6 +5,7 @@ import { importCallables } from "./imports";
 import { integrationCallables, type IntegrationRefusalReason } from "./integration";
 import { customerCallables, orderCallables, type SalesRefusalReason } from "./sales";
 import { sessionCallables } from "./session";
+import { targetCallables } from "./targets";
 
 export * from "./accounts";
 export * from "./catalog";
@@ -13,6 +14,7 @@ export * from "./imports";
 export * from "./integration";
 export * from "./sales";
 export * from "./session";
+export * from "./targets";
 
 /** The one deployed function that dispatches every callable, so that a rarely used one has no cold start. */
 export const DISPATCH_FUNCTION_NAME = "dispatchCallable";
@@ -25,6 +27,7 @@ export const CALLABLES = {
   ...catalogCallables,
   ...integrationCallables,
   ...importCallables,
+  ...targetCallables,
 };
 
 export type CallableName = keyof typeof CALLABLES;

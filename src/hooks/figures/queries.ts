@@ -1,8 +1,11 @@
+import { without } from "es-toolkit";
 import {
+  ACTIVITY_KINDS,
   getMonthKey,
   getScopeFilters,
   type Actor,
   type DayRange,
+  type Instant,
   type RecordQuery,
   type Scope,
 } from "@domain";
@@ -16,5 +19,23 @@ export function buildFiguresQuery(actor: Actor, dayRange: DayRange, scope?: Scop
       ["month", ">=", getMonthKey(dayRange.from)],
       ["month", "<=", getMonthKey(dayRange.to)],
     ],
+  };
+}
+
+/** The latest event from `since` on, other than a sign-in. */
+export function buildLatestActivityQuery(
+  actor: Actor,
+  since: Instant,
+  scope?: Scope,
+): RecordQuery<"activityEvents"> {
+  return {
+    collection: "activityEvents",
+    filters: [
+      ...getScopeFilters("activityEvents", actor, scope),
+      ["kind", "in", without(ACTIVITY_KINDS, "sign_in")],
+      ["at", ">=", since],
+    ],
+    sort: ["at", "desc"],
+    limit: 1,
   };
 }

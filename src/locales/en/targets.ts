@@ -1,1 +1,15 @@
-export const targets = {};
+export const targets = {
+  title: "Targets",
+  hint: "Approved and delivered orders count towards a rep's target.",
+  placeholder: "No target",
+  companyTotal: "Company total",
+  copyLastMonth: "Copy last month",
+  nothingToCopy: "Last month has no targets to copy.",
+  copied_one: "{{count, number}} target copied. Save to keep it.",
+  copied_other: "{{count, number}} targets copied. Save to keep them.",
+  replaceTitle: "Replace this month's amounts?",
+  replaceMessage: "Reps who had a target last month get that amount instead.",
+  replace: "Replace",
+  saved: "Targets saved",
+  noRepsHint: "Invite your reps first, then set their targets here.",
+};

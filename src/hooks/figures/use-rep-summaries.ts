@@ -1,0 +1,19 @@
+import { summarizeReps, type DayRange, type Figures, type Profile, type RepSummary } from "@domain";
+import { mapQueryState, type QueryState } from "@/lib/query-state";
+import { useAssignablePeople } from "../use-people";
+
+/** The active reps whom the user supervises, by name. `teamId` narrows them to one team. */
+export function useActiveReps(teamId?: string): Profile[] {
+  return useAssignablePeople().filter(
+    ({ role, team_id }) => role === "rep" && (teamId === undefined || team_id === teamId),
+  );
+}
+
+export function useRepSummaries(
+  figures: QueryState<Figures[]>,
+  dayRange: DayRange,
+  teamId: string | undefined,
+): QueryState<RepSummary[]> {
+  const repIds = useActiveReps(teamId).map(({ id }) => id);
+  return mapQueryState(figures, (data) => summarizeReps(data, dayRange, repIds));
+}

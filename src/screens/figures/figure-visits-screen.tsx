@@ -1,0 +1,35 @@
+import IconRoute from "@tabler/icons-react-native/IconRoute";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { PeriodCaption } from "@/components/figures/scope-caption";
+import { ListTemplate } from "@/components/templates/list-template";
+import { VisitRow } from "@/components/visits/visit-row";
+import { useActor } from "@/contexts/account-context";
+import { useFormatter } from "@/contexts/formatter-context";
+import { useTotalCount } from "@/hooks/data/use-record-count";
+import { useRecords } from "@/hooks/data/use-records";
+import { buildFigureVisitsQuery, type FigureParams } from "@/hooks/figures/figure-records";
+
+export function FigureVisitsScreen(params: FigureParams): ReactElement {
+  const { t } = useTranslation();
+  const { formatLongDay } = useFormatter();
+  const query = buildFigureVisitsQuery(useActor(), params);
+  const visits = useRecords(query);
+  const totalCount = useTotalCount(query, visits);
+  return (
+    <ListTemplate
+      title={t(params.outcome ? "dashboard.visits.withOrder" : "dashboard.visits.title")}
+      query={visits}
+      banner={<PeriodCaption {...params} />}
+      getSectionTitle={params.from === params.to ? undefined : ({ day }) => formatLongDay(day)}
+      renderRow={(visit) => <VisitRow visit={visit} omitsDay omitsRep={params.ownerId !== undefined} />}
+      formatCount={(count) => t("dashboard.visits.count", { count })}
+      totalCount={totalCount}
+      empty={{
+        icon: IconRoute,
+        title: t("dashboard.visits.none"),
+        description: t("dashboard.visits.emptyHint"),
+      }}
+    />
+  );
+}
