@@ -193,6 +193,32 @@ describe.each([
   });
 });
 
+describe("a reassigned plan that the new rep has started", () => {
+  const separateVisitId = `${plan.id}_${rep.id}`;
+  let teammateVisit;
+
+  beforeEach(async () => {
+    const { record } = await editPlanAsManager({ rep_id: teammate.id });
+    const checkIn = buildUpdateChange("visits", record, { check_in_at: parseTime("16:00") }, NOW);
+    teammateVisit = (await store.commitChange(teammate, checkIn)).record;
+    await syncChanges(plannedCheckIn);
+  });
+
+  test("stays the new rep's, and the first rep's offline visit is stored beside it", async () => {
+    await syncChanges(buildCheckOut(plannedCheckIn));
+
+    expect(await store.getRecord("visits", plan.id)).toEqual(teammateVisit);
+    expect(await store.getRecord("visits", separateVisitId)).toMatchObject({ ...CHECK_IN, ...CHECK_OUT });
+  });
+
+  test("is all that remains after the first rep's undo", async () => {
+    await syncChanges(plannedUndo);
+
+    expect(await store.getRecord("visits", plan.id)).toEqual(teammateVisit);
+    expect(await store.getRecord("visits", separateVisitId)).toBeNull();
+  });
+});
+
 describe("undoing a check-in", () => {
   test("restores the plan and releases the lock", async () => {
     await syncChanges(plannedCheckIn);

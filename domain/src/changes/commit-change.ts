@@ -7,6 +7,7 @@ import { applyChange } from "./apply-change";
 import type { Change, ChangeEnvironment, ChangeResult, EditableCollection, Owner } from "./change";
 import { correctChangeTimes } from "./queue";
 import { getReferences } from "./references";
+import { needsSeparateVisit } from "./visit-policy";
 
 /** How far in the future a stored clock reading may be. firestore.rules repeats the value. */
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
@@ -24,6 +25,14 @@ async function readOwner(
   actor: Actor,
 ): Promise<Owner | null> {
   return ownerId === actor.id ? { ...actor, active: true } : transaction.getRecord("profiles", ownerId);
+}
+
+function keepIfReadable<C extends EditableCollection>(
+  collection: C,
+  record: Records[C] | null,
+  actor: Actor,
+): Records[C] | null {
+  return record !== null && canAccess(actor, getOwnership(collection, record)) ? record : null;
 }
 
 export function deleteWithTombstone(
@@ -71,6 +80,13 @@ export async function commitChange<C extends EditableCollection>(
     ownerId ? readOwner(transaction, ownerId, environment.actor) : null,
   ]);
 
+  if (collection === "visits" && needsSeparateVisit(change, current as Visit | null, environment.actor)) {
+    // The id is derived, so that a replay and the later checkout reach the same separate visit.
+    const separateChange = { ...change, record_id: `${recordId}_${environment.actor.id}` };
+    await commitChange(transaction, separateChange, environment);
+    return { record: keepIfReadable(collection, current, environment.actor), conflict: null };
+  }
+
   const context = { ...environment, current, hasTombstone: tombstone !== null, customer, owner };
   const clampedChange = correctChangeTimes(change, (time) =>
     Math.min(time, environment.now + MAX_CLOCK_SKEW_MS),
@@ -82,6 +98,5 @@ export async function commitChange<C extends EditableCollection>(
   if (record === null) deleteWithTombstone(transaction, collection, recordId, environment.now);
   else if (record !== current) transaction.setRecord(collection, record);
 
-  const isReadable = record !== null && canAccess(environment.actor, getOwnership(collection, record));
-  return { record: isReadable ? record : null, conflict };
+  return { record: keepIfReadable(collection, record, environment.actor), conflict };
 }

@@ -1,6 +1,6 @@
 import { clamp, isEqual, omit, pick } from "es-toolkit";
 import { getDayKey, type Instant } from "../calendar";
-import { canSupervise } from "../permissions";
+import { canSupervise, type Actor } from "../permissions";
 import {
   EMPTY_VISIT_LOG,
   MAX_VISIT_DURATION_MS,
@@ -122,6 +122,12 @@ function rebaseCheckIn(
   // After a lost reply the check-in is sent again with later edits, and its clock correction may differ.
   const isResent = isKnownRevision || change.fields.check_in_at === current.check_in_at;
   return isResent ? { ...change, fields: omit(change.fields, [...PLAN_FIELDS, "check_in_at"]) } : change;
+}
+
+/** True when `change` logs the actor's visit on a plan that was reassigned, and that its new rep has started. */
+export function needsSeparateVisit(change: Change, current: Visit | null, actor: Actor): boolean {
+  if (current === null || current.check_in_at === null || current.rep_id === actor.id) return false;
+  return current.former_owner_ids.includes(actor.id) && LOG_FIELDS.some((name) => name in change.fields);
 }
 
 export const visitPolicy: ChangePolicy<"visits"> = {
