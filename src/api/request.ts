@@ -3,6 +3,8 @@ import { RefusalError, SECOND_MS, type RefusalReason } from "@domain";
 import { ConnectionError } from "@/lib/errors";
 
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
+/** For callables that process many records. Equal to the timeout of the deployed function. */
+export const BULK_REQUEST_TIMEOUT_MS = 540 * SECOND_MS;
 
 /** A callable reports a network failure as "functions/internal". */
 const CONNECTION_ERROR_CODES = [

@@ -1,1 +1,43 @@
-export const admin = {};
+export const admin = {
+  sections: { people: "People", sales: "Sales", company: "Company" },
+  entries: {
+    Users: { title: "Users", hint: "Invite, change role or team, deactivate" },
+    Teams: { title: "Teams", hint: "Teams and their managers" },
+    Handover: { title: "Hand over customers", hint: "Move customers and open work to a colleague" },
+    DeletionRequests: { title: "Deletion requests", hint: "Requests to delete personal data" },
+    Products: { title: "Products", hint: "Add, edit and archive" },
+    Targets: { title: "Targets", hint: "For each rep and month" },
+    Import: { title: "Import", hint: "Products, customers or users from a CSV file" },
+    IntegrationLog: { title: "Integration log", hint: "Orders sent to the internal system" },
+    Company: { title: "Company settings", hint: "Name, currency and time zone" },
+  },
+  attention: {
+    title: "Needs attention",
+    empty: "Nothing is waiting for you.",
+    DeletionRequests_one: "{{count, number}} deletion request",
+    DeletionRequests_other: "{{count, number}} deletion requests",
+    IntegrationLog_one: "{{count, number}} order failed to sync",
+    IntegrationLog_other: "{{count, number}} orders failed to sync",
+    Users_one: "{{count, number}} invitation not sent",
+    Users_other: "{{count, number}} invitations not sent",
+    Teams_one: "{{count, number}} team has no manager",
+    Teams_other: "{{count, number}} teams have no manager",
+  },
+  setup: {
+    title: "Set up your company",
+    progress: "{{doneCount}} of {{stepCount}} steps done",
+    done: "Done",
+    teams: { title: "Create a team", hint: "Every rep and manager belongs to one" },
+    products: { title: "Add your products", hint: "One by one, or from a price list" },
+    users: { title: "Invite your people", hint: "A manager and the reps of each team" },
+    customers: { title: "Bring in your customers", hint: "Import a file, or let the reps add them" },
+    targets: { title: "Set monthly targets", hint: "Reps see their progress on Home" },
+  },
+  company: {
+    currency: "Currency",
+    time_zone: "Time zone",
+    unlocked:
+      "Days, months and order numbers follow this time zone. The currency and the time zone are fixed once the first order is submitted.",
+    locked: "The currency and the time zone can no longer be changed, because orders have been submitted.",
+  },
+};

@@ -19,5 +19,7 @@ export const validation = {
   too_many_lines: "An order can have at most {{orderLineCount}} lines.",
   currency_invalid: "Enter a three-letter code such as EUR or USD.",
   time_zone_invalid: "Enter a time zone such as Europe/Madrid.",
+  password_too_short: "Use at least {{minPasswordLength}} characters.",
+  password_link_invalid: "This is not a password link. Copy the whole link from the e-mail.",
   team_required: "Reps and managers need a team.",
 };

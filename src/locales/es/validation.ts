@@ -21,5 +21,7 @@ export const validation: typeof english = {
   too_many_lines: "Un pedido puede tener como máximo {{orderLineCount}} líneas.",
   currency_invalid: "Escribe un código de tres letras como EUR o USD.",
   time_zone_invalid: "Escribe una zona horaria como Europe/Madrid.",
+  password_too_short: "Usa al menos {{minPasswordLength}} caracteres.",
+  password_link_invalid: "No es un enlace de contraseña. Copia el enlace entero del correo.",
   team_required: "Los comerciales y responsables necesitan un equipo.",
 };

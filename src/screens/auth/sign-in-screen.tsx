@@ -12,6 +12,7 @@ import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useSession } from "@/contexts/session-context";
 import { getErrorMessage } from "@/lib/error-message";
+import type { RouteProps } from "@/navigation/types";
 
 const credentialsSchema = z.object({ email: emailSchema, password: z.string().min(1, "required") });
 
@@ -28,16 +29,20 @@ function SessionEndNotice(): ReactElement | null {
   );
 }
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ route, navigation }: RouteProps<"SignIn">): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const {
     control,
+    getValues,
     handleSubmit,
     setFocus,
     formState: { isSubmitting },
-  } = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: "", password: "" } });
+  } = useForm({
+    resolver: zodResolver(credentialsSchema),
+    defaultValues: { email: route.params?.email ?? "", password: "" },
+  });
 
   const signIn = handleSubmit(async ({ email, password }) => {
     setErrorMessage(null);
@@ -66,6 +71,13 @@ export function SignInScreen(): ReactElement {
         onSubmitEditing={isSubmitting ? undefined : signIn}
       />
       <Button label={t("auth.signIn")} isDisabled={isSubmitting} onPress={signIn} />
+      <Button
+        variant="link"
+        size="small"
+        label={t("accounts.password.setOrReset")}
+        className="-my-1"
+        onPress={() => navigation.navigate("PasswordLink", { email: getValues("email") })}
+      />
     </AuthLayout>
   );
 }

@@ -1,0 +1,12 @@
+import { groupBy } from "es-toolkit";
+import type { Profile } from "@domain";
+import { useAssignablePeople } from "@/hooks/use-people";
+
+/** Returns a lookup of a team's active members by name, and of the managers among them. */
+export function useTeamMembers(): (teamId: string) => { members: Profile[]; managers: Profile[] } {
+  const peopleByTeamId = groupBy(useAssignablePeople(), ({ team_id }) => team_id ?? "");
+  return (teamId) => {
+    const members = peopleByTeamId[teamId] ?? [];
+    return { members, managers: members.filter(({ role }) => role === "manager") };
+  };
+}

@@ -1,0 +1,5 @@
+import { useAssignablePeople } from "@/hooks/use-people";
+
+export function useUnsentInvitationCount(): number {
+  return useAssignablePeople().filter(({ invitation }) => invitation === "unsent").length;
+}

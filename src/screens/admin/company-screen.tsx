@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Locale } from "@domain";
+import { CompanyForm } from "@/components/admin/company-form";
+import { RecordGate } from "@/components/templates/detail-template";
+import { useWorkspace } from "@/contexts/workspace-context";
+import { useFetchedData } from "@/hooks/data/use-fetched-data";
+
+export function CompanyScreen(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { backend } = useWorkspace();
+  const locale = i18n.language as Locale;
+  const query = useFetchedData(["companyOptions", locale], () =>
+    backend.callFunction("getCompanyOptions", { locale }),
+  );
+  return (
+    <RecordGate title={t("admin.entries.Company.title")} query={query}>
+      {(options) => <CompanyForm options={options} />}
+    </RecordGate>
+  );
+}
