@@ -58,7 +58,10 @@ module.exports = defineConfig(
     rules: {
       "import/no-restricted-paths": ["error", { zones: importZones }],
       "import/order": ["error", { alphabetize: { order: "asc" }, "newlines-between": "never" }],
+      // The icon package maps its paths to declaration files that do not exist.
+      "import/no-unresolved": ["error", { ignore: ["^@tabler/icons-react-native/"] }],
       // TypeScript checks these, without parsing every dependency a second time.
+
       "import/namespace": "off",
       "import/default": "off",
       "import/export": "off",

@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 import { createBackend } from "@/api/backend";
 import type { FirebaseConnection } from "@/api/connection";
 import { AppShell } from "@/components/shell/app-shell";
+import { ErrorBoundary } from "@/components/shell/error-boundary";
 import { SessionContext, useSession } from "@/contexts/session-context";
 import { WorkspaceProvider } from "@/contexts/workspace-provider";
 import { useAsyncValue } from "@/hooks/use-async-value";
@@ -34,11 +35,15 @@ function SessionNavigator(): ReactElement {
 }
 
 function SessionLoader({ services, firebase }: RootProps): ReactElement | null {
-  const session = useAsyncValue(() => Session.restore(createBackend(firebase), services));
+  const session = useAsyncValue(() =>
+    Session.restore(createBackend(firebase), { ...services, getDeviceTime: () => Date.now() }),
+  );
   if (!session) return null;
   return (
     <SessionContext value={session}>
-      <SessionNavigator />
+      <ErrorBoundary crashReporter={services.crashReporter}>
+        <SessionNavigator />
+      </ErrorBoundary>
     </SessionContext>
   );
 }

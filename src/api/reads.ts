@@ -18,6 +18,8 @@ import {
   type QueryConstraint,
   type QuerySnapshot,
 } from "firebase/firestore";
+import { awaitRequest, convertFirebaseError } from "./request";
+import type { Unsubscribe } from "@/services/types";
 import {
   decodeRecord,
   MINUTE_MS,
@@ -26,8 +28,6 @@ import {
   type RecordQuery,
   type Records,
 } from "@domain";
-import type { Unsubscribe } from "@/services/types";
-import { awaitRequest, convertFirebaseError } from "./request";
 
 /** A query can return a whole product list over a poor link. */
 const QUERY_TIMEOUT_MS = 3 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import { FirebaseError } from "firebase/app";
-import { RefusalError, SECOND_MS, type RefusalReason } from "@domain";
 import { ConnectionError } from "@/lib/errors";
+import { RefusalError, SECOND_MS, type RefusalReason } from "@domain";
 
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 /** For callables that process many records. Equal to the timeout of the deployed function. */

@@ -1,4 +1,8 @@
 import { doc, runTransaction, serverTimestamp, type Firestore, type Transaction } from "firebase/firestore";
+import type { CallFunction } from "./callables";
+import { decodeDocument } from "./reads";
+import { awaitRequest, REQUEST_TIMEOUT_MS, RulesDenialError } from "./request";
+import { ConnectionError } from "@/lib/errors";
 import {
   commitChange,
   encodeRecord,
@@ -7,10 +11,6 @@ import {
   type ChangeResult,
   type RecordTransaction,
 } from "@domain";
-import { ConnectionError } from "@/lib/errors";
-import type { CallFunction } from "./callables";
-import { decodeDocument } from "./reads";
-import { awaitRequest, RulesDenialError } from "./request";
 
 export interface WriteApi {
   /** One attempt that fails without a connection. `setDoc` would instead hang and commit on reconnection. */
@@ -66,7 +66,7 @@ export function createWriteApi(firestore: Firestore, callFunction: CallFunction)
           if (!(error instanceof RulesDenialError)) throw error;
         }
       }
-      return callFunction("commitChange", change);
+      return callFunction("commitChange", { ...change, expires_at: environment.now + REQUEST_TIMEOUT_MS });
     },
   };
 }

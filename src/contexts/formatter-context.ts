@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import type { Formatter } from "@/lib/format";
 import { useRequiredContext } from "./required-context";
+import type { Formatter } from "@/lib/format";
 
 export const FormatterContext = createContext<Formatter | null>(null);
 FormatterContext.displayName = "FormatterContext";

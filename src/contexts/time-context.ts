@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import type { DayKey, Instant } from "@domain";
 import { useRequiredContext } from "./required-context";
+import type { DayKey, Instant } from "@domain";
 
 export const NowContext = createContext<Instant | null>(null);
 NowContext.displayName = "NowContext";

@@ -1,7 +1,7 @@
 import type { ParseKeys } from "i18next";
-import { LIMITS, RefusalError } from "@domain";
 import { AuthError, ConnectionError, StorageError } from "./errors";
 import { i18n } from "./i18n";
+import { LIMITS, RefusalError } from "@domain";
 
 /** Errors that have their own message. Any other error is a defect. */
 export function isExpectedError(error: unknown): boolean {

@@ -2,9 +2,9 @@
 import "intl-pluralrules";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
-import { LOCALES, type Locale } from "@domain";
 import { en } from "@/locales/en";
 import { es } from "@/locales/es";
+import { LOCALES, type Locale } from "@domain";
 
 const DEFAULT_LOCALE: Locale = "en";
 

@@ -1,6 +1,6 @@
 import { withTimeout } from "es-toolkit";
-import { SECOND_MS, type Position } from "@domain";
 import type { LocationService } from "@/services/types";
+import { SECOND_MS, type Position } from "@domain";
 
 const FIX_TIMEOUT_MS = 10 * SECOND_MS;
 

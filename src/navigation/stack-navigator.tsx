@@ -6,16 +6,14 @@ import {
   type Theme,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { createURL } from "expo-linking";
 import { mapValues } from "es-toolkit";
+import { createURL } from "expo-linking";
 import { useMemo, useState, type ComponentType, type ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
-import { ErrorBoundary } from "@/components/shell/error-boundary";
+import type { RouteDefinition, RouteName, StackParams } from "./types";
 import { ConfirmationDialog } from "@/components/ui/confirmation-dialog";
 import { OverlayHost } from "@/components/ui/overlay";
-import { useServices } from "@/contexts/services-context";
 import { useTheme } from "@/contexts/theme-context";
-import type { RouteDefinition, RouteName, StackParams } from "./types";
 
 const Stack = createNativeStackNavigator();
 
@@ -38,42 +36,44 @@ function useNavigationTheme(): Theme {
   }, [scheme, colors]);
 }
 
+const startedNavigators = new Set<RouteName>();
+
+/** Only a navigator's first mount follows the launch link: not the next sign-in, nor the restart after a crash. */
+function claimLaunchLink(initialRouteName: RouteName): boolean {
+  const isFirstMount = !startedNavigators.has(initialRouteName);
+  startedNavigators.add(initialRouteName);
+  return isFirstMount;
+}
+
 export function StackNavigator({ routes, initialRouteName }: StackNavigatorProps): ReactElement {
-  const { crashReporter } = useServices();
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
-  const [hasCrashed, setHasCrashed] = useState(false);
+  const [followsLaunchLink] = useState(() => claimLaunchLink(initialRouteName));
+  const initialState = followsLaunchLink ? undefined : { routes: [{ name: initialRouteName }] };
   const screens = mapValues(routes, (route) => (route.screens ? { screens: route.screens } : route.path));
   const linking: LinkingOptions<StackParams> = {
     prefixes: [createURL("")],
-    config: {
-      initialRouteName,
-      screens,
-    },
+    config: { initialRouteName, screens },
   };
-  // After a crash, the launch link could lead straight back to the failing screen.
-  const initialState = hasCrashed ? { routes: [{ name: initialRouteName }] } : undefined;
 
   return (
-    <ErrorBoundary crashReporter={crashReporter} onReset={() => setHasCrashed(true)}>
-      <NavigationContainer
-        theme={theme}
-        linking={linking}
-        initialState={initialState}
-        documentTitle={{ enabled: false }}
-      >
-        <OverlayHost>
-          <Stack.Navigator
-            initialRouteName={initialRouteName}
-            screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
-          >
-            {Object.entries(routes).map(([name, { component }]) => (
-              <Stack.Screen key={name} name={name} component={component as ComponentType} />
-            ))}
-          </Stack.Navigator>
-          <ConfirmationDialog />
-        </OverlayHost>
-      </NavigationContainer>
-    </ErrorBoundary>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <OverlayHost>
+        <Stack.Navigator
+          initialRouteName={initialRouteName}
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+        >
+          {Object.entries(routes).map(([name, { component }]) => (
+            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+        <ConfirmationDialog />
+      </OverlayHost>
+    </NavigationContainer>
   );
 }

@@ -6,13 +6,13 @@ import {
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import { orderBy } from "es-toolkit";
-import type { StorageServices } from "@/lib/persisted-store";
 import { createChunkedStorage } from "./chunked-storage";
 import { createEvictingStorage } from "./evicting-storage";
 import { VIEWED_SEGMENT } from "./record-cache";
 import { createSerialQueue } from "./serial-queue";
 import { getCacheKey } from "./storage-keys";
 import { WORKING_SET_PART_NAMES } from "./working-set-parts";
+import type { StorageServices } from "@/lib/persisted-store";
 
 const FORMAT_VERSION = "1";
 const SAVE_THROTTLE_MS = 250;

@@ -1,7 +1,7 @@
-import { SECOND_MS } from "@domain";
+import { getBackoffDelay } from "./backoff";
 import type { Observer } from "@/api/reads";
 import type { Unsubscribe } from "@/services/types";
-import { getBackoffDelay } from "./backoff";
+import { SECOND_MS } from "@domain";
 
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -12,7 +12,7 @@ export interface ListenerState {
 }
 
 export const CONNECTING: ListenerState = { phase: "connecting" };
-const LIVE: ListenerState = { phase: "live" };
+export const LIVE: ListenerState = { phase: "live" };
 const RECONNECTING: ListenerState = { phase: "reconnecting" };
 
 interface RetryOptions<Data> {

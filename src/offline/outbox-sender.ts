@@ -1,3 +1,8 @@
+import { getBackoffDelay } from "./backoff";
+import type { Outbox } from "./outbox";
+import { findRefusedEntry, isReadyToSend, type OutboxEntry } from "./outbox-entry";
+import { ConnectionError } from "@/lib/errors";
+import type { Unsubscribe } from "@/services/types";
 import {
   getOwnership,
   RefusalError,
@@ -6,11 +11,6 @@ import {
   type ChangeResult,
   type RefusalReason,
 } from "@domain";
-import { ConnectionError } from "@/lib/errors";
-import type { Unsubscribe } from "@/services/types";
-import { getBackoffDelay } from "./backoff";
-import type { Outbox } from "./outbox";
-import { findRefusedEntry, isReadyToSend, type OutboxEntry } from "./outbox-entry";
 
 const DEFAULT_CONCURRENCY = 10;
 const FLUSH_TIMEOUT_MS = 15 * SECOND_MS;

@@ -1,9 +1,9 @@
 import { noop, orderBy, unionBy } from "es-toolkit";
-import { SECOND_MS, type Collection, type Instant, type RecordQuery } from "@domain";
-import type { Observer, QueryResult, ReadApi } from "@/api/reads";
-import type { Unsubscribe } from "@/services/types";
 import { listenWithRetry, type ListenerState } from "./listen-with-retry";
 import { getResultKey, type CachedResult, type RecordCache } from "./record-cache";
+import type { Observer, QueryResult, ReadApi } from "@/api/reads";
+import type { Unsubscribe } from "@/services/types";
+import { SECOND_MS, type Collection, type Instant, type RecordQuery } from "@domain";
 
 /** A write can commit this long after the `synced_at` that it was given. */
 const COMMIT_MARGIN_MS = 5 * SECOND_MS;

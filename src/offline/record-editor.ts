@@ -1,4 +1,8 @@
 import { compact, isEqual, pickBy, uniq } from "es-toolkit";
+import type { Outbox } from "./outbox";
+import { getPendingUpdates } from "./outbox-entry";
+import type { RecordCache } from "./record-cache";
+import { createSerialQueue } from "./serial-queue";
 import {
   appendChange,
   applyChange,
@@ -11,10 +15,6 @@ import {
   type EditableFields,
   type Records,
 } from "@domain";
-import type { Outbox } from "./outbox";
-import { getPendingUpdates } from "./outbox-entry";
-import type { RecordCache } from "./record-cache";
-import { createSerialQueue } from "./serial-queue";
 
 type Fields<C extends EditableCollection> = Partial<EditableFields[C]>;
 type Edit<C extends EditableCollection> = Pick<

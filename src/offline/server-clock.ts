@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand";
-import { correctChangeTimes, MINUTE_MS, SECOND_MS, type Instant } from "@domain";
 import type { Outbox } from "./outbox";
+import { correctChangeTimes, MINUTE_MS, SECOND_MS, type Instant } from "@domain";
 
 /** A smaller difference between two readings is network latency. */
 const LATENCY_TOLERANCE_MS = SECOND_MS;
@@ -17,6 +17,7 @@ export interface ClockReading {
 interface ClockOptions {
   reading: StoreApi<ClockReading>;
   outbox: Outbox;
+  getDeviceTime: () => Instant;
   fetchServerTime: () => Promise<Instant>;
 }
 
@@ -29,7 +30,7 @@ export class ServerClock {
     this.options = options;
   }
 
-  readonly getNow = (): Instant => Date.now() + this.options.reading.getState().offsetMs;
+  readonly getNow = (): Instant => this.options.getDeviceTime() + this.options.reading.getState().offsetMs;
 
   /** Makes the next `synchronize` measure again. */
   invalidate(): void {

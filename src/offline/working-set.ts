@@ -1,9 +1,9 @@
 import { isEqual } from "es-toolkit";
 import { createStore } from "zustand";
-import type { Actor, DayKey } from "@domain";
 import type { ListenerState } from "./listen-with-retry";
 import { PartSync, type SyncDependencies } from "./part-sync";
 import { WORKING_SET_PART_NAMES, WORKING_SET_PARTS, type PartName } from "./working-set-parts";
+import type { Actor, DayKey } from "@domain";
 
 interface RunningPart {
   query: unknown;

@@ -1,6 +1,6 @@
 import { isEqual, memoize, pick, retry } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand";
-import { COMPANY_ID, type Actor, type Company, type Profile } from "@domain";
+import { Workspace, type SessionServices } from "./workspace";
 import type { Backend } from "@/api/backend";
 import { AuthError } from "@/lib/errors";
 import { loadPersistedStore } from "@/lib/persisted-store";
@@ -10,7 +10,7 @@ import { createSerialQueue } from "@/offline/serial-queue";
 import { CACHE_PREFIX, removeKeys } from "@/offline/storage-keys";
 import { loadUserStores } from "@/offline/user-stores";
 import type { Unsubscribe } from "@/services/types";
-import { Workspace, type SessionServices } from "./workspace";
+import { COMPANY_ID, type Actor, type Company, type Profile } from "@domain";
 
 const CLAIMS_RETRY_COUNT = 4;
 
@@ -175,6 +175,8 @@ export class Session {
     const account = { ...previousAccount, profile };
     const isSameActor = isEqual(pickActor(profile), pickActor(previousAccount.profile));
     if (isSameActor && (await this.backend.auth.hasClaimsOf(profile, { forceRefresh: false }))) {
+      // A handover rewrites the former owner's profile, to signal that customers have left.
+      workspace.workingSet.verifyCounts();
       return this.publishAccount(account, workspace);
     }
 

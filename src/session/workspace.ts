@@ -1,11 +1,11 @@
 import { noop } from "es-toolkit";
 import { createStore } from "zustand";
-import { getDayKey, type Actor, type ChangeEnvironment, type ChangeResult, type DayKey } from "@domain";
 import type { Backend } from "@/api/backend";
 import type { CallFunction } from "@/api/callables";
 import type { WriteApi } from "@/api/writes";
 import { ConnectionError } from "@/lib/errors";
 import { persistCache } from "@/offline/cache-persistence";
+import { LiveQueries } from "@/offline/live-queries";
 import { getEntryLabel, type OutboxEntry } from "@/offline/outbox-entry";
 import { OutboxSender } from "@/offline/outbox-sender";
 import { RecordCache } from "@/offline/record-cache";
@@ -14,8 +14,22 @@ import { ServerClock } from "@/offline/server-clock";
 import type { UserStores } from "@/offline/user-stores";
 import { WorkingSet } from "@/offline/working-set";
 import type { NetworkStatus, Services, Unsubscribe } from "@/services/types";
+import {
+  getDayKey,
+  type Actor,
+  type Change,
+  type ChangeEnvironment,
+  type ChangeResult,
+  type DayKey,
+  type Instant,
+} from "@domain";
 
-export type SessionServices = Pick<Services, "storage" | "network" | "crashReporter" | "generateId">;
+export interface SessionServices extends Pick<
+  Services,
+  "storage" | "network" | "crashReporter" | "generateId"
+> {
+  getDeviceTime: () => Instant;
+}
 
 interface WorkspaceOptions {
   backend: Backend;
@@ -37,6 +51,7 @@ export class Workspace {
   readonly editor: RecordEditor;
   readonly sender: OutboxSender;
   readonly workingSet: WorkingSet;
+  readonly liveQueries: LiveQueries;
 
   private readonly options: WorkspaceOptions;
   private stopPersisting: (() => Promise<void>) | undefined;
@@ -50,11 +65,13 @@ export class Workspace {
     this.backend = backend;
     this.stores = stores;
     this.clock = new ServerClock({
+      getDeviceTime: services.getDeviceTime,
       reading: clockReading,
       outbox,
       fetchServerTime: () => backend.callFunction("getServerTime", {}),
     });
     this.workingSet = new WorkingSet(actor, { backend, cache: this.cache, getNow: this.clock.getNow });
+    this.liveQueries = new LiveQueries(backend, this.cache);
     this.editor = new RecordEditor({
       outbox,
       cache: this.cache,
@@ -64,7 +81,7 @@ export class Workspace {
     this.sender = new OutboxSender({
       outbox,
       prepareToSend: () => this.clock.synchronize(),
-      sendChange: (change, ownerId) => backend.sendChange(change, ownerId, this.getEnvironment()),
+      sendChange: (change, ownerId) => this.sendChange(change, ownerId),
       onSent: (entry, result) => this.handleSent(entry, result),
     });
   }
@@ -141,6 +158,16 @@ export class Workspace {
   /** Refetches counts and sums, which have no listener. */
   private refreshFetchedQueries(): void {
     void this.cache.queryClient.invalidateQueries();
+  }
+
+  private async sendChange(change: Change, ownerId: string): Promise<ChangeResult> {
+    try {
+      return await this.backend.sendChange(change, ownerId, this.getEnvironment());
+    } catch (error) {
+      // The phone's clock may be changed before the server can be reached again.
+      if (error instanceof ConnectionError) this.clock.invalidate();
+      throw error;
+    }
   }
 
   private handleSent(entry: OutboxEntry, { record, conflict }: ChangeResult): void {

@@ -1,3 +1,4 @@
+import { HttpsError } from "firebase-functions/https";
 import { buildSignInEvent } from "../activity/events";
 import type { CallableHandlers } from "../lib/context";
 import { getCompany } from "../lib/records";
@@ -20,10 +21,13 @@ export const sessionHandlers: CallableHandlers<typeof sessionCallables> = {
   // Not `context.now`: the phone compares the result with the time at which the reply arrives.
   getServerTime: () => Promise.resolve(Date.now()),
 
-  async commitChange(change, { database, actor, now }) {
+  async commitChange({ expires_at = Infinity, ...change }, { database, actor, now }) {
     const { time_zone: timeZone } = await getCompany(database);
-    return runTransaction(database, (transaction) =>
-      commitChange(transaction, change, { actor, now, timeZone }),
-    );
+    return runTransaction(database, async (transaction) => {
+      const result = await commitChange(transaction, change, { actor, now, timeZone });
+      if (Date.now() > expires_at)
+        throw new HttpsError("deadline-exceeded", `expires_at ${expires_at} has passed`);
+      return result;
+    });
   },
 };

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { codeSchema, type Customer } from "@domain";
 import { TextField } from "@/components/forms/text-field";
 import { Dialog } from "@/components/ui/dialog";
 import { useWorkspace } from "@/contexts/workspace-context";
+import { codeSchema, type Customer } from "@domain";
 
 const formSchema = z.object({
   code: z

@@ -9,13 +9,13 @@ import IconUser from "@tabler/icons-react-native/IconUser";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
-import type { Customer } from "@domain";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { DetailField } from "@/components/ui/detail-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { useActor } from "@/contexts/account-context";
 import { usePersonName } from "@/hooks/use-people";
 import { formatCoordinates } from "@/lib/format";
+import type { Customer } from "@domain";
 
 export function ContactCard({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();

@@ -5,15 +5,7 @@ import IconBuildingStore from "@tabler/icons-react-native/IconBuildingStore";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import {
-  CUSTOMER_TYPES,
-  customerFieldsSchema,
-  getPolicy,
-  isSupervisor,
-  pickEditableFields,
-  type Customer,
-  type CustomerFields,
-} from "@domain";
+import { LocationField } from "./location-field";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { TextField } from "@/components/forms/text-field";
 import { FormTemplate } from "@/components/templates/form-template";
@@ -24,7 +16,15 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import { useDuplicatePhoneWarning } from "@/hooks/customers/use-duplicate-phone-warning";
 import { usePersonOptions } from "@/hooks/use-people";
 import { showToast } from "@/lib/toast";
-import { LocationField } from "./location-field";
+import {
+  CUSTOMER_TYPES,
+  customerFieldsSchema,
+  getPolicy,
+  isSupervisor,
+  pickEditableFields,
+  type Customer,
+  type CustomerFields,
+} from "@domain";
 
 export function CustomerForm({ customer }: { customer: Customer | null }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Customer } from "@domain";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
@@ -10,6 +9,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import type { Action } from "@/hooks/use-action";
 import { usePersonName } from "@/hooks/use-people";
 import { joinDetails } from "@/lib/format";
+import type { Customer } from "@domain";
 
 export function CustomerRow({ customer, onPress }: { customer: Customer; onPress?: Action }): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactElement } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { Coordinates, CustomerFields } from "@domain";
 import { Button } from "@/components/ui/button";
 import { DetailField } from "@/components/ui/detail-field";
 import { IconButton } from "@/components/ui/icon-button";
@@ -11,6 +10,7 @@ import { useServices } from "@/contexts/services-context";
 import { formatCoordinates } from "@/lib/format";
 import { readPosition } from "@/lib/read-position";
 import { showToast } from "@/lib/toast";
+import type { Coordinates, CustomerFields } from "@domain";
 
 export function LocationField({ form }: { form: UseFormReturn<CustomerFields> }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { pickEditableFields, type RefusalReason } from "@domain";
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
@@ -11,6 +10,7 @@ import { useOpenRecord } from "@/hooks/use-open-record";
 import { askConfirmation } from "@/lib/confirmation";
 import { joinDetails } from "@/lib/format";
 import { getEntryLabel, isDeletion, isFixable, type OutboxEntry } from "@/offline/outbox-entry";
+import { pickEditableFields, type RefusalReason } from "@domain";
 
 /** Refusals caused by the stored record alone, so that the same content is acceptable as a new record. */
 const COPYABLE_REFUSALS: readonly RefusalReason[] = [

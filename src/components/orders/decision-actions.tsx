@@ -2,11 +2,11 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Order } from "@domain";
 import { ReasonDialog } from "@/components/forms/reason-dialog";
 import { ButtonRow } from "@/components/ui/button-row";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useDisclosure } from "@/hooks/use-disclosure";
+import type { Order } from "@domain";
 
 export function DecisionActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { clamp } from "es-toolkit";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { computeLineTotal, LIMITS, typedLineSchema, type TypedLine } from "@domain";
+import { LineHeading } from "./order-lines";
 import { FieldErrorText } from "@/components/forms/field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Input } from "@/components/ui/input";
@@ -13,7 +13,7 @@ import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useServices } from "@/contexts/services-context";
 import { joinDetails } from "@/lib/format";
-import { LineHeading } from "./order-lines";
+import { computeLineTotal, LIMITS, typedLineSchema, type TypedLine } from "@domain";
 
 /** The line's fields are separate props, so that editing one line renders no other. */
 interface LineEditorProps extends TypedLine {

@@ -4,6 +4,13 @@ import { compact, unionBy } from "es-toolkit";
 import { useCallback, type ReactElement } from "react";
 import { useFormState, useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { LineEditor } from "./line-editor";
+import { ProductPicker } from "./product-picker";
+import { FieldErrorText } from "@/components/forms/field";
+import { Button } from "@/components/ui/button";
+import { CardBody, SectionCard } from "@/components/ui/card";
+import { Sheet } from "@/components/ui/sheet";
+import { useDisclosure } from "@/hooks/use-disclosure";
 import {
   buildOrderLine,
   formatTypedLine,
@@ -12,13 +19,6 @@ import {
   type Product,
   type TypedLine,
 } from "@domain";
-import { FieldErrorText } from "@/components/forms/field";
-import { Button } from "@/components/ui/button";
-import { CardBody, SectionCard } from "@/components/ui/card";
-import { Sheet } from "@/components/ui/sheet";
-import { useDisclosure } from "@/hooks/use-disclosure";
-import { LineEditor } from "./line-editor";
-import { ProductPicker } from "./product-picker";
 
 export function LinesCard({
   form,

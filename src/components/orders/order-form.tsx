@@ -4,6 +4,18 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import type { ReactElement } from "react";
 import { useForm, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { LinesCard } from "./lines-card";
+import { OrderTotalsSummary } from "./order-totals";
+import { PriceChangesNotice } from "./price-changes-notice";
+import { useOrderSubmission } from "./use-order-submission";
+import { CustomerField } from "@/components/customers/customer-field";
+import { FormTemplate } from "@/components/templates/form-template";
+import { Card, CardBody } from "@/components/ui/card";
+import { useWorkspace } from "@/contexts/workspace-context";
+import { useWorkingSet } from "@/hooks/data/use-working-set";
+import type { OrderSource } from "@/hooks/orders/use-order-source";
+import { useUnsavedForm } from "@/hooks/use-unsaved-form";
+import { showToast } from "@/lib/toast";
 import {
   formatTypedLine,
   orderFormSchema,
@@ -13,18 +25,6 @@ import {
   type OrderFormOutput,
   type OrderFormValues,
 } from "@domain";
-import { CustomerField } from "@/components/customers/customer-field";
-import { FormTemplate } from "@/components/templates/form-template";
-import { Card, CardBody } from "@/components/ui/card";
-import { useWorkspace } from "@/contexts/workspace-context";
-import { useWorkingSet } from "@/hooks/data/use-working-set";
-import type { OrderSource } from "@/hooks/orders/use-order-source";
-import { useUnsavedForm } from "@/hooks/use-unsaved-form";
-import { showToast } from "@/lib/toast";
-import { LinesCard } from "./lines-card";
-import { OrderTotalsSummary } from "./order-totals";
-import { PriceChangesNotice } from "./price-changes-notice";
-import { useOrderSubmission } from "./use-order-submission";
 
 function LiveTotals({
   control,

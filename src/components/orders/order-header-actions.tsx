@@ -3,7 +3,6 @@ import IconShare from "@tabler/icons-react-native/IconShare";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Order } from "@domain";
 import { IconButton } from "@/components/ui/icon-button";
 import { useCompany } from "@/contexts/account-context";
 import { useFormatter } from "@/contexts/formatter-context";
@@ -12,6 +11,7 @@ import { useCustomer } from "@/hooks/customers/use-customer";
 import { useDeleteDraft } from "@/hooks/orders/use-delete-draft";
 import { usePersonName } from "@/hooks/use-people";
 import { buildOrderHtml } from "@/lib/order-html";
+import type { Order } from "@domain";
 
 function SharePdfButton({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import IconHistory from "@tabler/icons-react-native/IconHistory";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Order } from "@domain";
 import { SectionCard } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { useFormatter } from "@/contexts/formatter-context";
 import { usePersonName } from "@/hooks/use-people";
+import type { Order } from "@domain";
 
 export function OrderHistoryCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

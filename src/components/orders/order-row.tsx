@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Order } from "@domain";
+import { OrderStatusBadge } from "./order-status-badge";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
@@ -9,7 +9,7 @@ import { useActor } from "@/contexts/account-context";
 import { useFormatter } from "@/contexts/formatter-context";
 import { usePersonName } from "@/hooks/use-people";
 import { joinDetails } from "@/lib/format";
-import { OrderStatusBadge } from "./order-status-badge";
+import type { Order } from "@domain";
 
 /** `omitsCustomer` is for a list that belongs to one customer. */
 export function OrderRow({

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Order, OrderStatus } from "@domain";
 import { Badge } from "@/components/ui/badge";
 import type { Tone } from "@/constants/colors";
+import type { Order, OrderStatus } from "@domain";
 
 const STATUS_TONES: Record<OrderStatus, Tone> = {
   draft: "neutral",

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { OrderTotals } from "@domain";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
+import type { OrderTotals } from "@domain";
 
 function AmountRow({
   label,

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { PriceChange } from "@domain";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
+import type { PriceChange } from "@domain";
 
 export function PriceChangesNotice({ changes }: { changes: PriceChange[] }): ReactElement | null {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { partition, xorBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { Product } from "@domain";
 import { RecordList } from "@/components/templates/record-list";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
@@ -15,6 +14,7 @@ import { useCustomer } from "@/hooks/customers/use-customer";
 import { useProductIndex } from "@/hooks/use-product-index";
 import { joinDetails } from "@/lib/format";
 import { mapQueryState } from "@/lib/query-state";
+import type { Product } from "@domain";
 
 interface ProductPickerProps {
   /** What this customer last bought comes first. */

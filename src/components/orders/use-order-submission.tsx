@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import type { Order, OrderFields, Repricing } from "@domain";
+import { OrderLines } from "./order-lines";
+import { PriceChangesNotice } from "./price-changes-notice";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { submitDraft } from "@/hooks/orders/submit-draft";
 import { askConfirmation } from "@/lib/confirmation";
 import { ConnectionError } from "@/lib/errors";
 import { showToast } from "@/lib/toast";
-import { OrderLines } from "./order-lines";
-import { PriceChangesNotice } from "./price-changes-notice";
+import type { Order, OrderFields, Repricing } from "@domain";
 
 interface OrderSubmission {
   confirmOrder: (order: Pick<OrderFields, "customer_id" | "lines">) => Promise<boolean>;

@@ -6,7 +6,7 @@ import type { CrashReporter } from "@/services/types";
 
 interface ErrorBoundaryProps {
   crashReporter: CrashReporter;
-  onReset?: () => void;
+
   children: ReactNode;
 }
 
@@ -23,7 +23,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: bo
   }
 
   private readonly resetBoundary = (): void => {
-    this.props.onReset?.();
     this.setState({ hasFailed: false });
   };
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import type { QueryState } from "@/lib/query-state";
 import { NotFound } from "./not-found";
 import { QueryFallback } from "./query-fallback";
 import { Screen } from "./screen";
 import { ScrollContent } from "./scroll-content";
+import type { QueryState } from "@/lib/query-state";
 
 interface RecordGateProps<Data> {
   title: string;

@@ -3,12 +3,12 @@ import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-f
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Screen, type ScreenProps } from "./screen";
+import { ActionBar } from "./scroll-content";
 import type { ButtonProps } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { useServices } from "@/contexts/services-context";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
-import { Screen, type ScreenProps } from "./screen";
-import { ActionBar } from "./scroll-content";
 
 /** Leaves room for the error text under the focused field. */
 const FIELD_CLEARANCE = 40;

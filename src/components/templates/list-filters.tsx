@@ -4,6 +4,7 @@ import { xor } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { SectionHeading } from "./record-list";
 import { CountBadge } from "@/components/ui/badge";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Icon } from "@/components/ui/icon";
@@ -13,7 +14,6 @@ import { OptionRow } from "@/components/ui/select";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useDisclosure } from "@/hooks/use-disclosure";
-import { SectionHeading } from "./record-list";
 
 export interface ListFilter {
   label: string;

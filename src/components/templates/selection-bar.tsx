@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ActionBar } from "./scroll-content";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Text } from "@/components/ui/text";
-import { ActionBar } from "./scroll-content";
 
 export interface BulkAction<Item> extends Omit<ButtonProps, "onPress"> {
   /** Selection ends when it resolves, unless it resolves to false. */

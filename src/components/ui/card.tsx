@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
-import { mergeClasses } from "@/lib/merge-classes";
 import { Icon, type IconGlyph } from "./icon";
 import { Text } from "./text";
+import { mergeClasses } from "@/lib/merge-classes";
 
 export function Card({ className, ...props }: ViewProps): ReactElement {
   return (

@@ -1,13 +1,13 @@
 import IconReceiptOff from "@tabler/icons-react-native/IconReceiptOff";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { addDays, getDayStart, getScopeFilters } from "@domain";
+import { Tile } from "../tile";
 import { OrderRow } from "@/components/orders/order-row";
 import { QueryRows } from "@/components/templates/query-rows";
 import { useActor, useCompany } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
 import { useRecords } from "@/hooks/data/use-records";
-import { Tile } from "../tile";
+import { addDays, getDayStart, getScopeFilters } from "@domain";
 
 const VISIBLE_DAY_COUNT = 7;
 const FIRST_PAGE_SIZE = 3;

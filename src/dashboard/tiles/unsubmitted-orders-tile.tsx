@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconSend from "@tabler/icons-react-native/IconSend";
+import { mapAsync } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Order } from "@domain";
+import { Tile } from "../tile";
 import { OrderRow } from "@/components/orders/order-row";
 import { Button } from "@/components/ui/button";
 import { CardBody } from "@/components/ui/card";
@@ -15,8 +16,7 @@ import { useWorkingSet } from "@/hooks/data/use-working-set";
 import { submitDraft } from "@/hooks/orders/submit-draft";
 import { useUnfinishedOrders } from "@/hooks/orders/use-unfinished-orders";
 import { getErrorMessage } from "@/lib/error-message";
-import { Tile } from "../tile";
-import { mapAsync } from "es-toolkit";
+import type { Order } from "@domain";
 
 const SUBMIT_CONCURRENCY = 4;
 

@@ -1,4 +1,9 @@
 import { useDeferredValue, useMemo } from "react";
+import { PAGE_SIZE, useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
+import { useDebouncedValue } from "../use-debounced-value";
+import { useActor } from "@/contexts/account-context";
+import type { QueryState } from "@/lib/query-state";
 import {
   getScopeFilters,
   getSearchKey,
@@ -7,11 +12,6 @@ import {
   type Customer,
   type RecordQuery,
 } from "@domain";
-import { useActor } from "@/contexts/account-context";
-import type { QueryState } from "@/lib/query-state";
-import { PAGE_SIZE, useRecords } from "../data/use-records";
-import { useWorkingSet } from "../data/use-working-set";
-import { useDebouncedValue } from "../use-debounced-value";
 
 const SERVER_SEARCH_DELAY_MS = 300;
 

@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
-import type { Collection, RecordUpdates } from "@domain";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { getPendingUpdates, type OutboxEntry } from "@/offline/outbox-entry";
+import type { Collection, RecordUpdates } from "@domain";
 
 export function useOutboxEntries(): OutboxEntry[] {
   return useStore(useWorkspace().stores.outbox.store, ({ entries }) => entries);

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
-import type { Collection, RecordQuery } from "@domain";
+import { useFetchedData } from "./use-fetched-data";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { QueryState } from "@/lib/query-state";
-import { useFetchedData } from "./use-fetched-data";
+import type { Collection, RecordQuery } from "@domain";
 
 /** The number of records on the server that match `query`, whose `limit` is ignored. */
 export function useRecordCount<C extends Collection>(

@@ -1,11 +1,9 @@
-import { useCallback } from "react";
-import { idSchema, type Collection, type RecordQuery, type Records } from "@domain";
+import { idSchema, type Collection, type Records } from "@domain";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { QueryState } from "@/lib/query-state";
-import { listenWithRetry, type ListenerState } from "@/offline/listen-with-retry";
-import { getResultKey, VIEWED_SEGMENT } from "@/offline/record-cache";
-import { useCachedResult } from "./use-cached-result";
-import { useListener } from "./use-listener";
+import type { LiveQuery } from "@/offline/live-queries";
+import { useStableValue } from "../use-stable-value";
+import { useLiveQuery } from "./use-live-query";
 import { useLiveState } from "./use-live-state";
 import { usePendingUpdates } from "./use-outbox";
 
@@ -17,27 +15,14 @@ export function useRecord<C extends Collection>(
   collection: C,
   requestedId: string | null | undefined,
 ): QueryState<Records[C] | null> {
-  const { backend, cache } = useWorkspace();
-  const id = idSchema.safeParse(requestedId).data;
-
-  const startListener = useCallback(
-    (onStateChange: (state: ListenerState) => void) => {
-      if (id === undefined) return undefined;
-      const query: RecordQuery<C> = { collection, filters: [["id", "==", id]] };
-      return listenWithRetry<Records[C] | null>({
-        subscribe: (observer) => backend.listenToRecord(collection, id, observer),
-        onData: (record) =>
-          cache.setResult(getResultKey(VIEWED_SEGMENT, collection, id), {
-            query,
-            records: record ? [record] : [],
-          }),
-        onStateChange,
-      });
-    },
-    [backend, cache, collection, id],
-  );
-  const [listenerState, restartListener] = useListener(startListener);
-  const result = useCachedResult<C>(getResultKey(VIEWED_SEGMENT, collection, id));
+  const { cache, liveQueries } = useWorkspace();
+  const id = requestedId ? idSchema.safeParse(requestedId).data : undefined;
+  const query = useStableValue<LiveQuery<C>>({
+    collection,
+    recordId: id,
+    filters: [["id", "==", id ?? null]],
+  });
+  const { result, listenerState } = useLiveQuery(query, id !== undefined);
   const pendingUpdates = usePendingUpdates(collection);
 
   function selectRecord(): Records[C] | null | undefined {
@@ -48,5 +33,5 @@ export function useRecord<C extends Collection>(
       ? listenedRecord
       : (cache.findRecord(collection, id) ?? listenedRecord);
   }
-  return useLiveState(selectRecord(), id === undefined ? { phase: "live" } : listenerState, restartListener);
+  return useLiveState(selectRecord(), listenerState, () => liveQueries.retryQuery(query));
 }

@@ -1,13 +1,9 @@
-import { useCallback, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { mergeRecords, type Collection, type RecordQuery, type Records } from "@domain";
-import type { QueryResult } from "@/api/reads";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { QueryState } from "@/lib/query-state";
-import { listenWithRetry, type ListenerState } from "@/offline/listen-with-retry";
-import { getResultKey, VIEWED_SEGMENT } from "@/offline/record-cache";
 import { useStableValue } from "../use-stable-value";
-import { useCachedResult } from "./use-cached-result";
-import { useListener } from "./use-listener";
+import { useLiveQuery } from "./use-live-query";
 import { useLiveState } from "./use-live-state";
 import { usePendingUpdates } from "./use-outbox";
 
@@ -21,42 +17,21 @@ export function useRecords<C extends Collection>(
   recordQuery: RecordQuery<C>,
   { isEnabled = true } = {},
 ): QueryState<Records[C][]> {
-  const { backend, cache } = useWorkspace();
-  const firstQuery = useStableValue(recordQuery);
-  const queryKey = useMemo(
-    () => getResultKey(VIEWED_SEGMENT, firstQuery.collection, firstQuery),
-    [firstQuery],
-  );
-  const [extension, setExtension] = useState<{ firstQuery: RecordQuery<C>; limit: number }>();
-  const limit = extension?.firstQuery === firstQuery ? extension.limit : firstQuery.limit;
-
-  const startListener = useCallback(
-    (onStateChange: (state: ListenerState) => void) => {
-      if (!isEnabled) return undefined;
-      const query = { ...firstQuery, limit };
-      return listenWithRetry<QueryResult<C>>({
-        subscribe: (observer) => backend.listenToRecords(query, observer),
-        onData: ({ records }) => cache.setResult(queryKey, { query, records }),
-        onStateChange,
-      });
-    },
-    [backend, cache, firstQuery, isEnabled, limit, queryKey],
-  );
-  const [listenerState, restartListener] = useListener(startListener);
-
-  const result = useCachedResult<C>(queryKey);
-  const pendingUpdates = usePendingUpdates(firstQuery.collection);
+  const { liveQueries } = useWorkspace();
+  const query = useStableValue(recordQuery);
+  const { result, listenerState } = useLiveQuery(query, isEnabled);
+  const pendingUpdates = usePendingUpdates(query.collection);
   const records = useMemo(
-    () => result && mergeRecords(result.records, pendingUpdates, firstQuery),
-    [result, pendingUpdates, firstQuery],
+    () => result && mergeRecords(result.records, pendingUpdates, query),
+    [result, pendingUpdates, query],
   );
-  const state = useLiveState(records, listenerState, restartListener);
+  const state = useLiveState(records, listenerState, () => liveQueries.retryQuery(query));
 
   const loadedLimit = result?.query.limit ?? Infinity;
   const hasMore = result !== undefined && result.records.length >= loadedLimit;
   return {
     ...state,
-    loadMore: hasMore ? () => setExtension({ firstQuery, limit: loadedLimit * 2 }) : undefined,
-    isLoadingMore: state.isRefreshing && (limit ?? 0) > loadedLimit,
+    loadMore: hasMore ? () => liveQueries.setLimit(query, loadedLimit * 2) : undefined,
+    isLoadingMore: hasMore && state.isRefreshing,
   };
 }

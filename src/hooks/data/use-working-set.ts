@@ -1,6 +1,8 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { mergeRecords, type Records } from "@domain";
+import { useCachedResult } from "./use-cached-result";
+import { useLiveState } from "./use-live-state";
+import { usePendingUpdates } from "./use-outbox";
 import { useActor } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
 import { useWorkspace } from "@/contexts/workspace-context";
@@ -13,9 +15,7 @@ import {
   type PartCollections,
   type PartName,
 } from "@/offline/working-set-parts";
-import { useCachedResult } from "./use-cached-result";
-import { useLiveState } from "./use-live-state";
-import { usePendingUpdates } from "./use-outbox";
+import { mergeRecords, type Records } from "@domain";
 
 /** One part of the working set, with unsent changes applied. It costs no reads and works offline. */
 export function useWorkingSet<Name extends PartName>(

@@ -1,47 +1,41 @@
 import { queryOptions, skipToken, useQueries } from "@tanstack/react-query";
-import { useCallback } from "react";
+import { useEffect } from "react";
+import { useStore } from "zustand";
 import { buildChannelQuery, type Message } from "@domain";
-import type { QueryResult } from "@/api/reads";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { QueryState } from "@/lib/query-state";
-import { listenWithRetry, type ListenerState } from "@/offline/listen-with-retry";
-import { getResultKey, VIEWED_SEGMENT, type CachedResult } from "@/offline/record-cache";
-import { useListener } from "../data/use-listener";
+import { CONNECTING, LIVE } from "@/offline/listen-with-retry";
+import { getLiveQueryHash, getLiveQueryKey } from "@/offline/live-queries";
+import type { CachedResult } from "@/offline/record-cache";
 import { useLiveState } from "../data/use-live-state";
 import { useStableValue } from "../use-stable-value";
 
 /** Null for an empty channel; undefined until it has been fetched. */
 export type LastMessage = Message | null | undefined;
 
-const getLastMessageKey = (channelId: string) =>
-  getResultKey(VIEWED_SEGMENT, "messages", ["last", channelId]);
-
 /** The live last message of each channel, in the order of `channelIds`, for one read per channel. */
 export function useLastMessages(channelIds: string[]): QueryState<LastMessage[]> {
-  const { backend, cache } = useWorkspace();
-  const stableIds = useStableValue(channelIds);
+  const { liveQueries } = useWorkspace();
+  const queries = useStableValue(channelIds.map((channelId) => buildChannelQuery(channelId, 1)));
 
-  const startListeners = useCallback(
-    (onStateChange: (state: ListenerState) => void) => {
-      const unsubscribers = stableIds.map((channelId) => {
-        const query = buildChannelQuery(channelId, 1);
-        return listenWithRetry<QueryResult<"messages">>({
-          subscribe: (observer) => backend.listenToRecords(query, observer),
-          onData: ({ records }) => cache.setResult(getLastMessageKey(channelId), { query, records }),
-          onStateChange,
-        });
-      });
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-    },
-    [backend, cache, stableIds],
+  useEffect(() => {
+    const releaseFunctions = queries.map((query) => liveQueries.retainQuery(query));
+    return () => releaseFunctions.forEach((releaseQuery) => releaseQuery());
+  }, [liveQueries, queries]);
+
+  const listenerState = useStore(
+    liveQueries.listenerStates,
+    (states) =>
+      queries.map((query) => states[getLiveQueryHash(query)] ?? CONNECTING).find((state) => state !== LIVE) ??
+      LIVE,
   );
-  const [listenerState, restartListeners] = useListener(startListeners);
-
   const results = useQueries({
-    queries: stableIds.map((channelId) =>
-      queryOptions<CachedResult<"messages">>({ queryKey: getLastMessageKey(channelId), queryFn: skipToken }),
+    queries: queries.map((query) =>
+      queryOptions<CachedResult<"messages">>({ queryKey: getLiveQueryKey(query), queryFn: skipToken }),
     ),
   });
   const lastMessages = results.map(({ data }) => data && (data.records[0] ?? null));
-  return useLiveState(lastMessages, listenerState, restartListeners);
+  return useLiveState(lastMessages, listenerState, () =>
+    queries.forEach((query) => liveQueries.retryQuery(query)),
+  );
 }

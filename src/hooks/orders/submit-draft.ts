@@ -1,5 +1,5 @@
-import type { Order, SubmitResult } from "@domain";
 import type { Workspace } from "@/session/workspace";
+import type { Order, SubmitResult } from "@domain";
 
 /** Sends the draft's waiting changes, then submits exactly the revision and total of `draft`. */
 export async function submitDraft({ sender, callFunction }: Workspace, draft: Order): Promise<SubmitResult> {

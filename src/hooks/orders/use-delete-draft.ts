@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import type { Order } from "@domain";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { askConfirmation } from "@/lib/confirmation";
+import type { Order } from "@domain";
 
 /** Returns a function that asks first, and resolves to whether the draft was deleted. */
 export function useDeleteDraft(): (draft: Order) => Promise<boolean> {

@@ -1,3 +1,7 @@
+import { PAGE_SIZE, useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
+import { useActor } from "@/contexts/account-context";
+import { mapQueryState, type QueryState } from "@/lib/query-state";
 import {
   getScopeFilters,
   matchesQuery,
@@ -7,10 +11,6 @@ import {
   type OrderStatus,
   type RecordQuery,
 } from "@domain";
-import { useActor } from "@/contexts/account-context";
-import { mapQueryState, type QueryState } from "@/lib/query-state";
-import { PAGE_SIZE, useRecords } from "../data/use-records";
-import { useWorkingSet } from "../data/use-working-set";
 
 interface OrderCriteria {
   status?: OrderStatus;

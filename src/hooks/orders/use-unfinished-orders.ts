@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
-import type { OrderFormValues } from "@domain";
-import { useWorkspace } from "@/contexts/workspace-context";
 import type { OrderFormParams } from "./use-order-source";
+import { useWorkspace } from "@/contexts/workspace-context";
+import type { OrderFormValues } from "@domain";
 
 const FORM_KEY_PREFIX = "order/";
 

@@ -4,7 +4,6 @@ import IconTransfer from "@tabler/icons-react-native/IconTransfer";
 import { compact, sortBy, uniq } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CUSTOMER_TYPES, foldText, isSupervisor, type Customer } from "@domain";
 import { CustomerRow } from "@/components/customers/customer-row";
 import type { ListFilter } from "@/components/templates/list-filters";
 import { ListTemplate } from "@/components/templates/list-template";
@@ -15,6 +14,7 @@ import { buildCustomerQuery, useCustomerSearch } from "@/hooks/customers/use-cus
 import { useTotalCount } from "@/hooks/data/use-record-count";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
 import { mapQueryState } from "@/lib/query-state";
+import { CUSTOMER_TYPES, foldText, isSupervisor, type Customer } from "@domain";
 
 const SCOPES = ["mine", "all"] as const;
 

@@ -1,4 +1,5 @@
 import IconCloudCheck from "@tabler/icons-react-native/IconCloudCheck";
+import { sortBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { OutboxRow } from "@/components/offline/outbox-row";
@@ -7,7 +8,6 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import { useOutboxEntries } from "@/hooks/data/use-outbox";
 import { combineQueryStates } from "@/lib/query-state";
 import { findRefusedEntry } from "@/offline/outbox-entry";
-import { sortBy } from "es-toolkit";
 
 export function OutboxScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import IconId from "@tabler/icons-react-native/IconId";
 import IconLogout from "@tabler/icons-react-native/IconLogout";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LOCALES, type Locale } from "@domain";
 import { Field } from "@/components/forms/field";
 import { DeletionRequestCard } from "@/components/profile/deletion-request-card";
 import { Screen } from "@/components/templates/screen";
@@ -21,6 +20,7 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import { useOutboxEntries } from "@/hooks/data/use-outbox";
 import { useTeamName } from "@/hooks/use-people";
 import { askConfirmation } from "@/lib/confirmation";
+import { LOCALES, type Locale } from "@domain";
 
 const LANGUAGE_CHOICES = ["device", ...LOCALES] as const;
 
