@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { retry } from "es-toolkit";
 import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth, type Auth } from "firebase-admin/auth";
 import { getFirestore, type Firestore } from "firebase-admin/firestore";
@@ -9,6 +10,8 @@ import {
   PROJECT_ID,
   type EmulatorPorts,
 } from "./suite";
+
+const CLEAR_RETRY_COUNT = 5;
 
 export interface AdminConnection {
   database: Firestore;
@@ -32,14 +35,17 @@ export function connectAdmin(ports: EmulatorPorts): AdminConnection {
   return { database, auth: getAuth(app), close };
 }
 
+async function deleteResource(url: string): Promise<void> {
+  const response = await fetch(url, { method: "DELETE" });
+  if (!response.ok) throw new Error(`DELETE ${url} returned ${response.status}: ${await response.text()}`);
+}
+
 export async function clearEmulators(ports: EmulatorPorts): Promise<void> {
   const projectPath = `/emulator/v1/projects/${PROJECT_ID}`;
   const urls = [
     `${getLoopbackUrl(ports.firestore)}${projectPath}/databases/(default)/documents`,
     `${getLoopbackUrl(ports.auth)}${projectPath}/accounts`,
   ];
-  for (const url of urls) {
-    const response = await fetch(url, { method: "DELETE" });
-    if (!response.ok) throw new Error(`DELETE ${url} returned ${response.status}: ${await response.text()}`);
-  }
+  // The Firestore emulator fails a request that notifies a listener whose stream has just been closed.
+  for (const url of urls) await retry(() => deleteResource(url), { retries: CLEAR_RETRY_COUNT });
 }
