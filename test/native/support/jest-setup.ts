@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
 import { NativeModules } from "react-native";
 import { resetFileSystem } from "./file-system-mock";
 import { netInfoModule, pinningModule, resetNetwork } from "./network-mock";
@@ -11,6 +12,11 @@ Object.defineProperties(NativeModules, {
 
 jest.mock("expo-file-system", () => jest.requireActual("./file-system-mock"));
 jest.mock("expo-secure-store", () => jest.requireActual("./secure-store-mock"));
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { executionEnvironment: "bare" },
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -25,6 +31,9 @@ jest.mock(
 
 // No test in this project reaches a server.
 globalThis.fetch = jest.fn(() => Promise.reject(new TypeError("Network request failed")));
+
+// The first render compiles the modules that React Native loads lazily.
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => {
   resetFileSystem();
