@@ -13,6 +13,8 @@ export interface Login {
 export interface DevSettings {
   ports: EmulatorPorts;
   logins: Login[];
+  /** Whether the internal system's stand-in is listening, so that the panel can control it. */
+  hasInternalSystem?: boolean;
 }
 
 export async function fetchSettings(): Promise<DevSettings> {

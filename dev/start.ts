@@ -8,6 +8,7 @@ import type { EmulatorPorts } from "../test/emulator/suite";
 import { TestServer } from "../test/support/test-server";
 import { startAppServer } from "./app-server";
 import { DEMO_PASSWORD, listDemoLogins, seedDemoCompany } from "./demo";
+import { InternalSystem } from "./internal-system/server";
 import { startJobTimer } from "./job-timer";
 import { findMissingPrerequisite } from "./prerequisites";
 import type { Login } from "./settings";
@@ -54,10 +55,14 @@ async function runDevEnvironment(): Promise<void> {
   });
   cleanups.push(suite.stop);
   await seedIfEmpty(suite.ports);
+
+  const internalSystem = new InternalSystem();
+  await internalSystem.start(suite.ports.internalSystem);
+  cleanups.push(() => internalSystem.stop());
   cleanups.push(startJobTimer(suite.ports));
 
   const logins = listDemoLogins();
-  const appServer = await startAppServer(port, { ports: suite.ports, logins });
+  const appServer = await startAppServer(port, { ports: suite.ports, logins, hasInternalSystem: true });
   cleanups.push(appServer.stop);
 
   printSummary(appServer.url, logins, suite.logPath);

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { DevSettings } from "../settings";
+import { InternalSystemSection } from "./internal-system-section";
 import { LocationSection } from "./location-section";
 import { LoginsSection } from "./logins-section";
 import { NetworkSection } from "./network-section";
@@ -19,6 +20,7 @@ export function Desktop({ settings }: { settings: DevSettings }): ReactElement {
         </header>
         <NetworkSection />
         <LocationSection />
+        {settings.hasInternalSystem && <InternalSystemSection ports={settings.ports} />}
         <PasswordLinksSection ports={settings.ports} />
         <LoginsSection logins={settings.logins} />
       </aside>

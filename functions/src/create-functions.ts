@@ -18,7 +18,7 @@ export function createFunctions(dependencies: ServerDependencies): Record<string
       dispatchRequest(request, dependencies),
     ),
     isAccountDeactivated: onCall(({ data }) => isAccountDeactivated(dependencies.database, data)),
-    ...createTriggers(dependencies.database),
+    ...createTriggers(dependencies),
     ...mapValues(SCHEDULED_JOBS, ({ schedule, run }) =>
       onSchedule({ schedule, timeoutSeconds: TIMEOUT_SECONDS }, () => run(dependencies, Date.now())),
     ),

@@ -5,6 +5,7 @@ import { setGlobalOptions } from "firebase-functions/options";
 import { defineSecret, defineString } from "firebase-functions/params";
 import { requestPasswordEmail } from "./accounts/password-email";
 import { createFunctions } from "./create-functions";
+import { parseIntegrationSettings } from "./integration/settings";
 
 const IDENTITY_TOOLKIT_URL = "https://identitytoolkit.googleapis.com";
 
@@ -36,9 +37,10 @@ module.exports = createFunctions({
   auth: getAuth(app),
   sendPasswordLink: (email) =>
     requestPasswordEmail({ baseUrl: IDENTITY_TOOLKIT_URL, apiKey: webApiKey.value() }, email),
-  getIntegrationSettings: () => ({
-    url: internalSystemUrl.value(),
-    outboundSecret: outboundSecret.value(),
-    inboundSecret: inboundSecret.value(),
-  }),
+  getIntegrationSettings: () =>
+    parseIntegrationSettings({
+      url: internalSystemUrl.value(),
+      outboundSecret: outboundSecret.value(),
+      inboundSecret: inboundSecret.value(),
+    }),
 });

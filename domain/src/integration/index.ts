@@ -1,1 +1,2 @@
-export {};
+export * from "./order-sync";
+export * from "./sync-outcome";

@@ -1,4 +1,11 @@
 import type { CallableHandlers } from "../lib/context";
-import type { integrationCallables } from "@domain";
+import { queueOrders, retryOrderSync } from "./retries";
+import { FAILED_ORDERS_QUERY, HELD_ORDERS_QUERY, type integrationCallables } from "@domain";
 
-export const integrationHandlers = {} as CallableHandlers<typeof integrationCallables>;
+export const integrationHandlers: CallableHandlers<typeof integrationCallables> = {
+  getIntegrationStatus: (_input, { getIntegrationSettings }) =>
+    Promise.resolve({ is_configured: getIntegrationSettings().url !== "" }),
+  retryOrderSync,
+  retryFailedOrders: (_input, context) => queueOrders(FAILED_ORDERS_QUERY, context),
+  releaseHeldOrders: (_input, context) => queueOrders(HELD_ORDERS_QUERY, context),
+};

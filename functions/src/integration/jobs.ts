@@ -1,3 +1,6 @@
 import type { ScheduledJob } from "../lib/context";
+import { pushDueOrders } from "./sweep";
 
-export const integrationJobs = {} satisfies Record<string, ScheduledJob>;
+export const integrationJobs = {
+  pushDueOrders: { schedule: "* * * * *", run: pushDueOrders },
+} satisfies Record<string, ScheduledJob>;
