@@ -44,10 +44,11 @@ export async function tryCall(
   caller: Profile | null,
   name: string,
   input: object,
+  dependencies = buildDependencies(server),
 ): Promise<string> {
   const auth = caller ? { uid: caller.id, token: pick(caller, ["role", "team_id"]) } : undefined;
   try {
-    await dispatchRequest({ auth, data: { name, input } }, buildDependencies(server));
+    await dispatchRequest({ auth, data: { name, input } }, dependencies);
     return "allowed";
   } catch (error) {
     const reason = error.details?.reason ?? error.code;
@@ -57,13 +58,17 @@ export async function tryCall(
 }
 
 /** Declares one test for each row: of all callers, exactly the row's `allowed` ones succeed. */
-export function testCallableAccess(server: TestServer, rows: CallableRow[]): void {
+export function testCallableAccess(
+  server: TestServer,
+  rows: CallableRow[],
+  dependencies?: ServerDependencies,
+): void {
   for (const { name, variant, arrangeInput, allowed } of rows) {
     test(`${name}${variant ? ` (${variant})` : ""} is for ${allowed.join(", ") || "nobody"}`, async () => {
       const callers = await insertCallers(server);
 
       const outcomes = await collectOutcomes(callers, async (caller) =>
-        tryCall(server, caller, name, await arrangeInput(callers)),
+        tryCall(server, caller, name, await arrangeInput(callers), dependencies),
       );
 
       expect(listAllowedCallers(outcomes)).toEqual(allowed);

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
+import IconClockPause from "@tabler/icons-react-native/IconClockPause";
 import IconEraser from "@tabler/icons-react-native/IconEraser";
 import IconMailExclamation from "@tabler/icons-react-native/IconMailExclamation";
 import IconPlugConnectedX from "@tabler/icons-react-native/IconPlugConnectedX";
 import IconUsersGroup from "@tabler/icons-react-native/IconUsersGroup";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { OPEN_DELETION_REQUESTS_QUERY, type RecordQuery } from "@domain";
+import { OPEN_DELETION_REQUESTS_QUERY } from "@domain";
 import { DeletionBadge } from "@/components/accounts/deletion-badge";
 import { InactiveOwnerRow } from "@/components/accounts/inactive-owner-row";
 import { QueryFallback } from "@/components/templates/query-fallback";
@@ -17,18 +18,9 @@ import { ListRow } from "@/components/ui/list-row";
 import { useInactiveOwners } from "@/hooks/accounts/use-inactive-owners";
 import { useTeamMembers } from "@/hooks/accounts/use-team-members";
 import { useUnsentInvitationCount } from "@/hooks/accounts/use-unsent-invitation-count";
-import { useRecordCount } from "@/hooks/data/use-record-count";
 import { useRecords } from "@/hooks/data/use-records";
+import { useBlockedOrderCounts } from "@/hooks/integration/use-blocked-order-counts";
 import { useTeams } from "@/hooks/use-people";
-
-/** Orders whose automatic retries are used up. */
-const FAILED_ORDERS_QUERY: RecordQuery<"orders"> = {
-  collection: "orders",
-  filters: [
-    ["sync_state", "==", "failed"],
-    ["next_attempt_at", "==", null],
-  ],
-};
 
 function useUnmanagedTeamCount(): number {
   const getTeamMembers = useTeamMembers();
@@ -41,21 +33,22 @@ export function AttentionCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requests = useRecords(OPEN_DELETION_REQUESTS_QUERY);
-  const failedOrderCount = useRecordCount(FAILED_ORDERS_QUERY);
+  const blockedOrderCounts = useBlockedOrderCounts();
+  const { failedCount = 0, heldCount = 0 } = blockedOrderCounts.data ?? {};
   const inactiveOwners = useInactiveOwners();
   const unsentInvitationCount = useUnsentInvitationCount();
   const unmanagedTeamCount = useUnmanagedTeamCount();
 
   const items = [
     { routeName: "DeletionRequests", icon: IconEraser, count: requests.data?.length ?? 0 },
-    { routeName: "IntegrationLog", icon: IconPlugConnectedX, count: failedOrderCount.data ?? 0 },
+    { routeName: "IntegrationLog", icon: IconPlugConnectedX, count: failedCount },
     { routeName: "Users", icon: IconMailExclamation, count: unsentInvitationCount },
     { routeName: "Teams", icon: IconUsersGroup, count: unmanagedTeamCount },
   ] as const;
   const pendingItems = items.filter(({ count }) => count > 0);
   const oldestRequest = requests.data?.[0];
-  const isEmpty = pendingItems.length === 0 && !inactiveOwners.data?.length;
-  const unreadyQuery = [requests, failedOrderCount, inactiveOwners].find(({ status }) => status !== "ready");
+  const isEmpty = pendingItems.length === 0 && heldCount === 0 && !inactiveOwners.data?.length;
+  const unreadyQuery = [requests, blockedOrderCounts, inactiveOwners].find(({ status }) => status !== "ready");
 
   return (
     <SectionCard icon={IconAlertCircle} title={t("admin.attention.title")}>
@@ -70,6 +63,13 @@ export function AttentionCard(): ReactElement {
           onPress={() => navigation.navigate(routeName)}
         />
       ))}
+      {heldCount > 0 && (
+        <ListRow
+          title={t("integration.held.title", { count: heldCount })}
+          leading={<Icon glyph={IconClockPause} color="warning" />}
+          onPress={() => navigation.navigate("IntegrationLog")}
+        />
+      )}
       {inactiveOwners.data?.map((owner) => (
         <InactiveOwnerRow
           key={owner.id}
