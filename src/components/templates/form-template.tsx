@@ -1,8 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { showToast } from "@/lib/toast";
 import { Screen, type ScreenProps } from "./screen";
 import { ActionBar } from "./scroll-content";
 import type { ButtonProps } from "@/components/ui/button";
@@ -38,15 +40,22 @@ export function FormTemplate<Values extends FieldValues, Output>({
   children,
   ...screenProps
 }: FormTemplateProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
   const { playHaptic } = useServices();
   const insets = useSafeAreaInsets();
   const [actionBarHeight, setActionBarHeight] = useState(0);
   const { isDirty } = useFormState({ control: form.control });
   const runSave = useDiscardGuard(isDirty && !isAutosaved, onDiscard);
 
+  // The invalid field may be scrolled out of view.
+  function reportInvalidFields(): void {
+    playHaptic("error");
+    showToast(t("errors.invalidFields"), "danger");
+  }
+
   const buttons = actions.map(({ onSubmit, ...button }) => ({
     ...button,
-    onPress: () => runSave(form.handleSubmit(onSubmit, () => playHaptic("error"))),
+    onPress: () => runSave(form.handleSubmit(onSubmit, reportInvalidFields)),
   }));
 
   return (

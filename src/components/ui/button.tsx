@@ -14,18 +14,21 @@ const CONTENT_COLORS = {
   link: "success",
 } satisfies Record<string, TextColor>;
 
-const getButtonClasses = cva("flex-row items-center justify-center gap-2 rounded-md py-2 active:opacity-70", {
-  variants: {
-    variant: {
-      primary: "bg-success-fill",
-      destructive: "bg-danger-fill",
-      outline: "border border-outline bg-card",
-      link: "",
+const getButtonClasses = cva(
+  "flex-row items-center justify-center gap-1.5 rounded-md py-2 active:opacity-70",
+  {
+    variants: {
+      variant: {
+        primary: "bg-success-fill",
+        destructive: "bg-danger-fill",
+        outline: "border border-outline bg-card",
+        link: "",
+      },
+      size: { large: "min-h-12 px-2", small: "min-h-11 px-3" },
+      isDisabled: { true: "opacity-50" },
     },
-    size: { large: "min-h-12 px-3", small: "min-h-11 px-3" },
-    isDisabled: { true: "opacity-50" },
   },
-});
+);
 
 export interface ButtonProps {
   label: string;

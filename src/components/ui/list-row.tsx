@@ -47,7 +47,9 @@ export function ListRow({
     "min-h-14 flex-1 flex-row items-center gap-3 px-3 py-2",
     Boolean(leadingControl) && "pl-0",
   );
-  const chevron = onPress && !selection && <Icon glyph={IconChevronRight} size={18} color="neutral" />;
+  const chevron = onPress && !selection && !trailingControl && (
+    <Icon glyph={IconChevronRight} size={18} color="neutral" />
+  );
 
   const content = (
     <>

@@ -4,6 +4,7 @@ export const errors: typeof english = {
   connection: "Hace falta conexión. Comprueba la cobertura y vuelve a intentarlo.",
   storage: "No se ha guardado: el teléfono no tiene espacio. Libera espacio y vuelve a intentarlo.",
   unexpected: "Algo ha fallado. Vuelve a intentarlo.",
+  invalidFields: "Revisa los campos marcados en rojo.",
   loadFailed: "No se ha podido cargar",
   needsConnection: "Hace falta conexión",
   notOnPhone: "Aún no está en tu teléfono. Se cargará cuando tengas conexión.",
