@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { getPeriodRange, RANGE_PRESETS, setRangeBound, type ReportPeriod } from "@domain";
+import { ListToolbar } from "@/components/templates/list-toolbar";
+import { DateSelect } from "@/components/ui/date-select";
+import { Text } from "@/components/ui/text";
+import { useToday } from "@/contexts/time-context";
+
+const RANGE_BOUNDS = ["from", "to"] as const;
+
+interface PeriodControlsProps {
+  period: ReportPeriod;
+  onChange: (period: ReportPeriod) => void;
+}
+
+export function PeriodControls({ period, onChange }: PeriodControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const dayRange = getPeriodRange(period, useToday());
+  return (
+    <>
+      <ListToolbar
+        mainFilter={{
+          label: t("reports.period"),
+          options: RANGE_PRESETS.map((value) => ({ value, label: t(`reports.presets.${value}`) })),
+          value: typeof period === "string" ? period : null,
+          onChange,
+        }}
+      />
+      <View className="flex-row gap-2">
+        {RANGE_BOUNDS.map((bound) => (
+          <View key={bound} className="flex-1 gap-0.5">
+            <Text variant="caption" color="neutral">
+              {t(`reports.columns.${bound}`)}
+            </Text>
+            <DateSelect
+              mode="date"
+              label={t(`reports.columns.${bound}`)}
+              value={dayRange[bound]}
+              onChange={(day) => onChange(setRangeBound(dayRange, bound, day))}
+            />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
