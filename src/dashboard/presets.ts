@@ -22,8 +22,8 @@ const SUPERVISOR_TILES = [
   NoActivityTile,
   TotalsTile,
   UnsubmittedOrdersTile,
-  VisitStatusTile,
   RevenueTile,
+  VisitStatusTile,
   TeamTargetTile,
   LeaderboardTile,
 ];

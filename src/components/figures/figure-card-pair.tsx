@@ -1,5 +1,5 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -14,7 +14,6 @@ export interface FigureCardProps {
   value: string;
   detail: string;
   detailTone?: Tone;
-  footer?: ReactNode;
   onPress: () => void;
 }
 
@@ -24,7 +23,7 @@ export function FigureCardPair({ cards }: { cards: [FigureCardProps, FigureCardP
   const isStacked = cards.some(({ value }) => value.length * fontScale > MAX_HALF_WIDTH_LENGTH);
   return (
     <View className={mergeClasses("gap-3", !isStacked && "flex-row")}>
-      {cards.map(({ label, value, detail, detailTone = "neutral", footer, onPress }) => (
+      {cards.map(({ label, value, detail, detailTone = "neutral", onPress }) => (
         <Pressable
           key={label}
           role="button"
@@ -46,7 +45,6 @@ export function FigureCardPair({ cards }: { cards: [FigureCardProps, FigureCardP
           <Text variant="caption" color={detailTone}>
             {detail}
           </Text>
-          {footer}
         </Pressable>
       ))}
     </View>

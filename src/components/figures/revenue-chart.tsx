@@ -72,7 +72,7 @@ function DayColumns({ days, selectedDay, onSelectDay }: RevenueChartProps): Reac
           role="button"
           aria-label={`${formatDay(day)}: ${formatMoney(getBookedAmount(totals))}`}
           onPress={() => onSelectDay(day)}
-          className="flex-1 items-center pb-6 pt-2.5"
+          className="flex-1 items-center pb-7 pt-1.5"
         >
           {day === selectedDay && <View className="w-px flex-1 bg-success-accent opacity-50" />}
           {index % labelInterval === 0 && (

@@ -13,6 +13,7 @@ import {
   type DayKey,
   type DayTotals,
 } from "@domain";
+import { BookedChange } from "@/components/figures/booked-change";
 import { RevenueChart } from "@/components/figures/revenue-chart";
 import { CardBody } from "@/components/ui/card";
 import { EmptyNote } from "@/components/ui/empty-state";
@@ -80,6 +81,7 @@ export function RevenueTile({ figures, month, teamId }: DashboardView): ReactEle
       tone="success"
       countText={t("dashboard.booked")}
     >
+      <BookedChange figures={figures.data} month={month} teamId={teamId} />
       <RevenueByDay days={listDayTotals(figures.data, month, today)} teamId={teamId} />
     </Tile>
   );

@@ -1,12 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { round } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  addMonths,
   countBookedOrders,
   getBookedAmount,
-  getBookedChange,
   getMonthRange,
   getOrderTakenShare,
   sumFigures,
@@ -15,32 +12,10 @@ import {
 import { FigureCardPair, type FigureCardProps } from "@/components/figures/figure-card-pair";
 import { QueryFallback } from "@/components/templates/query-fallback";
 import { Card } from "@/components/ui/card";
-import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useToday } from "@/contexts/time-context";
 import { useAwaitingFigures } from "@/hooks/approvals/use-awaiting-figures";
-import { useFigures } from "@/hooks/figures/use-figures";
 import type { DashboardView } from "../use-dashboard-view";
-
-/** Mounted once the month's figures have arrived, so that the previous month's do not delay them. */
-function BookedChange({ figures, month, isCurrentMonth, teamId }: DashboardView): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
-  const today = useToday();
-  const previousFigures = useFigures(getMonthRange(addMonths(month, -1)), { teamId });
-  if (!figures.data || !previousFigures.data) return null;
-
-  const change = getBookedChange([...previousFigures.data, ...figures.data], month, today);
-  if (change === null) return null;
-
-  const isDecrease = round(change, 2) < 0;
-  const percent = `${isDecrease ? "−" : "+"}${formatPercent(Math.abs(change))}`;
-  return (
-    <Text variant="caption" color={isDecrease ? "warning" : "success"}>
-      {t(isCurrentMonth ? "dashboard.totals.sameDaysChange" : "dashboard.totals.monthChange", { percent })}
-    </Text>
-  );
-}
 
 function useAwaitingCard(teamId: string | undefined): FigureCardProps {
   const { t } = useTranslation();
@@ -87,7 +62,7 @@ export function TotalsTile(view: DashboardView): ReactElement {
   const monthTotals = sumFigures(figures, monthRange);
   const orderTakenShare = getOrderTakenShare(monthTotals);
   const monthCard = buildBookedCard(
-    t("dashboard.totals.bookedIn", { month: formatMonth(month) }),
+    isCurrentMonth ? t("dashboard.totals.bookedIn", { month: formatMonth(month) }) : t("dashboard.booked"),
     monthRange,
   );
   const todayCard = buildBookedCard(t("dashboard.totals.bookedToday"), { from: today, to: today });
@@ -109,7 +84,7 @@ export function TotalsTile(view: DashboardView): ReactElement {
 
   return (
     <>
-      <FigureCardPair cards={[{ ...monthCard, footer: <BookedChange {...view} /> }, awaitingCard]} />
+      <FigureCardPair cards={[monthCard, awaitingCard]} />
       <FigureCardPair cards={[isCurrentMonth ? todayCard : approvedCard, orderTakenCard]} />
     </>
   );

@@ -9,3 +9,13 @@ export function buildApprovalQueueQuery(actor: Actor, limit: number, scope?: Sco
     limit,
   };
 }
+
+/** The user's own rejected orders, the latest decision first. */
+export function buildRejectedOrdersQuery(actor: Actor, limit: number): RecordQuery<"orders"> {
+  return {
+    collection: "orders",
+    filters: [...getScopeFilters("orders", actor, { ownerId: actor.id }), ["status", "==", "rejected"]],
+    sort: ["decided_at", "desc"],
+    limit,
+  };
+}

@@ -3,7 +3,7 @@ import { mapQueryState, type QueryState } from "@/lib/query-state";
 import { useAssignablePeople } from "../use-people";
 
 /** The active reps whom the user supervises, by name. `teamId` narrows them to one team. */
-export function useActiveReps(teamId?: string): Profile[] {
+function useActiveReps(teamId?: string): Profile[] {
   return useAssignablePeople().filter(
     ({ role, team_id }) => role === "rep" && (teamId === undefined || team_id === teamId),
   );

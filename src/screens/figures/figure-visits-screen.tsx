@@ -1,6 +1,8 @@
 import IconRoute from "@tabler/icons-react-native/IconRoute";
+import { orderBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { Visit } from "@domain";
 import { PeriodCaption } from "@/components/figures/scope-caption";
 import { ListTemplate } from "@/components/templates/list-template";
 import { VisitRow } from "@/components/visits/visit-row";
@@ -9,6 +11,16 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { useTotalCount } from "@/hooks/data/use-record-count";
 import { useRecords } from "@/hooks/data/use-records";
 import { buildFigureVisitsQuery, type FigureParams } from "@/hooks/figures/figure-records";
+import { mapQueryState } from "@/lib/query-state";
+
+/** The latest day first. Within a day, the visits made come in order, followed by the plans. */
+function sortVisits(visits: Visit[]): Visit[] {
+  return orderBy(
+    visits,
+    ["day", ({ check_in_at }) => check_in_at ?? Infinity, "plan_index"],
+    ["desc", "asc", "asc"],
+  );
+}
 
 export function FigureVisitsScreen(params: FigureParams): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +31,7 @@ export function FigureVisitsScreen(params: FigureParams): ReactElement {
   return (
     <ListTemplate
       title={t(params.outcome ? "dashboard.visits.withOrder" : "dashboard.visits.title")}
-      query={visits}
+      query={mapQueryState(visits, sortVisits)}
       banner={<PeriodCaption {...params} />}
       getSectionTitle={params.from === params.to ? undefined : ({ day }) => formatLongDay(day)}
       renderRow={(visit) => <VisitRow visit={visit} omitsDay omitsRep={params.ownerId !== undefined} />}
