@@ -1,5 +1,5 @@
 import { buildCustomer, buildLine, buildProduct, buildSubmittedOrder } from "../support/records";
-import { expect, pressButton, signIn, test } from "./support";
+import { confirmDialog, expect, pressButton, signIn, test } from "./support";
 import { DAY_MS } from "@domain";
 
 function buildOrderFor(rep, customerName, fields = {}) {
@@ -14,10 +14,6 @@ async function requestApprovalOfAll(page) {
   await pressButton(page, "Select");
   await pressButton(page, "Select all");
   await pressButton(page, "Approve");
-}
-
-async function confirmApproval(page) {
-  await page.getByRole("dialog").getByRole("button", { name: "Approve" }).click();
 }
 
 test("the queue lists the orders of any month, oldest first", async ({ server, openPhone }) => {
@@ -53,7 +49,7 @@ test("bulk approval leaves out a flagged order and the manager's own", async ({ 
   await expect(page.getByRole("button", { name: "Quay Stores" })).toContainText("Meant 2 cases");
 
   await requestApprovalOfAll(page);
-  await confirmApproval(page);
+  await confirmDialog(page, "Approve");
 
   await expect(page.getByRole("dialog")).toContainText("2 of 2 approved");
   expect(await server.listRecords("orders", ["status", "==", "approved"])).toMatchObject([
@@ -78,7 +74,7 @@ test("an order that is flagged after it was selected is refused, with the reason
   await requestApprovalOfAll(page);
 
   await server.callFunction(rep, "reportOrderMistake", { order_id: order.id, note: "Meant 2 cases" });
-  await confirmApproval(page);
+  await confirmDialog(page, "Approve");
 
   await expect(page.getByRole("dialog")).toContainText(
     /1 of 2 approved.*Quay Stores.*reported a mistake.*Harbour Deli.*Approved/,

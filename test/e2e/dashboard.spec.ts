@@ -1,14 +1,24 @@
 import { buildCustomer, buildLine, buildProduct, buildSubmittedOrder, buildVisit } from "../support/records";
 import { buildTarget, getRelativeMonth } from "../support/targets";
+import { fillOrderForm, submitOrder } from "./steps/sales";
 import { endVisit, startVisit } from "./steps/visits";
-import { expect, openTab, pressButton, restartApp, setNetwork, signIn, test } from "./support";
+import {
+  chooseOption,
+  expect,
+  getButton,
+  openTab,
+  pressButton,
+  restartApp,
+  setNetwork,
+  signIn,
+  test,
+} from "./support";
 
 function buildSale(rep, customerName, total, fields = {}) {
   const lines = [buildLine(buildProduct({ unit_price: total }))];
   return buildSubmittedOrder(rep, buildCustomer(rep, { name: customerName }), { lines, ...fields });
 }
 
-const getButton = (page, name) => page.getByRole("button", { name });
 const getTile = (page, name) => page.getByRole("group", { name });
 
 test("check 8: the team total updates on an open dashboard when a rep submits an order", async ({
@@ -20,22 +30,17 @@ test("check 8: the team total updates on an open dashboard when a rep submits an
   await server.insertRecord("products", buildProduct());
   const managerPage = await openPhone();
   await signIn(managerPage, await server.createUser({ role: "manager" }));
-  await expect(getButton(managerPage, "Booked in")).toContainText("$0.00");
+  await expect(getButton(managerPage, /Booked in/)).toContainText("$0.00");
   await expect(managerPage.getByText("No activity yet today.")).toBeVisible();
 
   const repPage = await openPhone();
   await signIn(repPage, rep);
-  await restartApp(repPage, `/customers/${customer.id}`);
-  await pressButton(repPage, "New order");
-  await pressButton(repPage, "Add products");
-  await repPage.getByRole("checkbox", { name: "Espresso beans" }).click();
-  await pressButton(repPage, "Add 1 product");
-  await pressButton(repPage, "Submit");
-  await getButton(repPage.getByRole("dialog"), "Submit").click();
+  await fillOrderForm(repPage, customer.name, "Espresso beans");
+  await submitOrder(repPage);
 
-  await expect(getButton(managerPage, "Booked in")).toContainText("$100.00");
-  await expect(getButton(managerPage, "Booked today")).toContainText("$100.00");
-  await expect(getButton(managerPage, "Review 1 order")).toContainText("$100.00");
+  await expect(getButton(managerPage, /Booked in/)).toContainText("$100.00");
+  await expect(getButton(managerPage, /Booked today/)).toContainText("$100.00");
+  await expect(getButton(managerPage, /Review 1 order/)).toContainText("$100.00");
   await expect(managerPage.getByText("No activity yet today.")).toBeHidden();
 });
 
@@ -55,10 +60,10 @@ test("a finished visit moves an open dashboard", async ({ server, openPhone }) =
   await endVisit(repPage, "Order taken");
 
   await expect(getTile(managerPage, "Visits today")).toContainText("1 completed");
-  await expect(getButton(managerPage, "Visits with an order")).toContainText("100%");
+  await expect(getButton(managerPage, /Visits with an order/)).toContainText("100%");
   await pressButton(managerPage, "See by rep");
   await getButton(managerPage, /Ana Ruiz Last activity.*1 of 1 done/).click();
-  await expect(getButton(managerPage, "Corner Shop")).toContainText("Completed");
+  await expect(getButton(managerPage, /Corner Shop/)).toContainText("Completed");
 });
 
 test.describe("when North sold 100 and South sold 900", () => {
@@ -76,26 +81,25 @@ test.describe("when North sold 100 and South sold 900", () => {
     const page = await openPhone();
     await signIn(page, await server.createUser({ role: "manager" }));
 
-    await expect(getButton(page, "Booked in")).toContainText("$100.00");
-    await expect(getButton(page, "Ana Ruiz")).toContainText("25% of target");
+    await expect(getButton(page, /Booked in/)).toContainText("$100.00");
+    await expect(getButton(page, /Ana Ruiz/)).toContainText("25% of target");
     await expect(getTile(page, /target$/)).toContainText("of $400.00");
-    await getButton(page, "Booked in").click();
-    await expect(getButton(page, "Harbour Deli")).toBeVisible();
+    await getButton(page, /Booked in/).click();
+    await expect(getButton(page, /Harbour Deli/)).toBeVisible();
     await expect(page.getByText(/Ben Cole|Valley Market|\$900/)).toHaveCount(0);
   });
 
   test("an admin sees the company and picks a team", async ({ server, openPhone }) => {
     const page = await openPhone();
     await signIn(page, await server.createUser({ role: "admin" }));
-    await expect(getButton(page, "Booked in")).toContainText("$1,000.00");
-    await expect(getButton(page, "1 Ben Cole")).toContainText("100% of target");
+    await expect(getButton(page, /Booked in/)).toContainText("$1,000.00");
+    await expect(getButton(page, /1 Ben Cole/)).toContainText("100% of target");
 
-    await pressButton(page, "Team: All teams");
-    await page.getByRole("radio", { name: "South" }).click();
+    await chooseOption(page, "Team", "South");
 
-    await expect(getButton(page, "Booked in")).toContainText("$900.00");
+    await expect(getButton(page, /Booked in/)).toContainText("$900.00");
     await expect(getTile(page, /target$/)).toContainText("Target reached");
-    await expect(getButton(page, "Ana Ruiz")).toBeHidden();
+    await expect(getButton(page, /Ana Ruiz/)).toBeHidden();
   });
 });
 
@@ -119,8 +123,8 @@ test("a day of an earlier month's chart shows its value and opens its orders", a
   await getButton(page, /^10 .*: \$100\.00/).click();
   await getButton(getTile(page, "Revenue by day"), /^\$100\.00.*1 order/).click();
 
-  await expect(getButton(page, "Harbour Deli")).toBeVisible();
-  await expect(getButton(page, "Valley Market")).toBeHidden();
+  await expect(getButton(page, /Harbour Deli/)).toBeVisible();
+  await expect(getButton(page, /Valley Market/)).toBeHidden();
 });
 
 test("the dashboard says when it is not live", async ({ server, openPhone }) => {
@@ -135,10 +139,22 @@ test("the dashboard says when it is not live", async ({ server, openPhone }) => 
   await expect(page.getByText("Live", { exact: true })).toBeVisible();
 });
 
+test("the admin of an empty company is pointed to Admin", async ({ server, openPhone }) => {
+  const page = await openPhone();
+  await signIn(page, await server.createUser({ role: "admin" }));
+
+  await pressButton(page, "Start setup");
+  await pressButton(page, /^Targets/);
+
+  await expect(page.getByText("Invite your reps first")).toBeVisible();
+});
+
 test.describe("a rep's Home", () => {
-  test("counts approved and delivered orders towards the target", async ({ server, openPhone }) => {
+  test("counts approved and delivered orders towards a target that is set while it is open", async ({
+    server,
+    openPhone,
+  }) => {
     const rep = await server.createUser();
-    await server.insertRecord("targets", buildTarget(rep, 100_000));
     await server.insertRecords("orders", [
       buildSale(rep, "Harbour Deli", 20_000, { status: "approved" }),
       buildSale(rep, "Harbour Deli", 8_000, { status: "delivered" }),
@@ -146,8 +162,10 @@ test.describe("a rep's Home", () => {
       buildSale(rep, "Harbour Deli", 40_000, { status: "rejected" }),
     ]);
     const page = await openPhone();
-
     await signIn(page, rep);
+    await expect(getTile(page, /target$/)).toContainText("No target set");
+
+    await server.insertRecord("targets", buildTarget(rep, 100_000));
 
     await expect(getTile(page, /target$/)).toContainText(
       /\$280\.00.*28%.*of \$1,000\.00.*\$50\.00 awaiting approval/,
@@ -183,7 +201,7 @@ test.describe("a rep's Home", () => {
     await signIn(page, rep);
     await expect(page.getByText("No activity yet today.")).toBeVisible();
     await openTab(page, "Customers");
-    await getButton(page, "Corner Shop").click();
+    await getButton(page, /Corner Shop/).click();
     await setNetwork(page, "offline");
 
     await startVisit(page);

@@ -54,6 +54,7 @@ export function TargetsForm({ reps, storedAmounts, month, onMonthChange }: Targe
     values: buildFormValues(reps, storedAmounts),
     resetOptions: { keepDirtyValues: true },
   });
+  // `keepDirtyValues` works only while `dirtyFields` is read during rendering.
   const hasEdits = form.formState.dirtyFields.amounts !== undefined;
   const teams = sortBy(Object.entries(groupBy(reps, ({ team_id }) => getTeamName(team_id))), [
     ([name]) => foldText(name),

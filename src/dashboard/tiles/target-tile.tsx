@@ -4,24 +4,19 @@ import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
-import { getMonthRange, sumFigures, type Cents } from "@domain";
+import { addMonths, getMonthRange, sumFigures } from "@domain";
 import { TargetProgress } from "@/components/figures/target-progress";
 import { QueryFallback } from "@/components/templates/query-fallback";
 import { useFormatter } from "@/contexts/formatter-context";
-import { useOwnTarget } from "@/hooks/targets/use-own-target";
 import { useTargets } from "@/hooks/targets/use-targets";
-import { mapQueryState, type QueryState } from "@/lib/query-state";
 import { Tile } from "../tile";
 import type { DashboardView } from "../use-dashboard-view";
 
-interface TargetTileProps extends DashboardView {
-  targetAmount: QueryState<Cents | null>;
-}
-
-function TargetTile({ month, teamId, figures, targetAmount }: TargetTileProps): ReactElement {
+function TargetTile({ month, teamId, figures }: DashboardView): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatter();
   const navigation = useNavigation();
+  const targets = useTargets(month, { teamId });
   const monthRange = getMonthRange(month);
   return (
     <Tile
@@ -29,7 +24,7 @@ function TargetTile({ month, teamId, figures, targetAmount }: TargetTileProps): 
       icon={IconTargetArrow}
       tone="success"
     >
-      {figures.data && targetAmount.data !== undefined ? (
+      {figures.data && targets.data ? (
         <Pressable
           role="button"
           onPress={() => navigation.navigate("FigureOrders", { ...monthRange, teamId, measure: "approved" })}
@@ -38,29 +33,23 @@ function TargetTile({ month, teamId, figures, targetAmount }: TargetTileProps): 
           <TargetProgress
             month={month}
             totals={sumFigures(figures.data, monthRange)}
-            targetAmount={targetAmount.data}
+            targetAmount={targets.data.length === 0 ? null : sumBy(targets.data, ({ amount }) => amount)}
           />
         </Pressable>
       ) : (
-        <QueryFallback query={figures.data ? targetAmount : figures} isCompact />
+        <QueryFallback query={figures.data ? targets : figures} isCompact />
       )}
     </Tile>
   );
 }
 
 export function OwnTargetTile(view: DashboardView): ReactElement {
-  const targetAmount = mapQueryState(useOwnTarget(view.month), (target) => target?.amount ?? null);
-  return <TargetTile {...view} targetAmount={targetAmount} />;
+  // Caches the next target, since the next month may begin without a connection.
+  useTargets(addMonths(view.month, 1));
+  return <TargetTile {...view} />;
 }
 
 /** Not shown for the whole company, whose total would cost a read per rep each time Home opens. */
 export function TeamTargetTile(view: DashboardView): ReactElement | null {
-  const { month, teamId, isCompanyWide, figures } = view;
-  const targets = useTargets(month, { teamId }, { isEnabled: !isCompanyWide });
-  if (isCompanyWide || !figures.data) return null;
-
-  const targetAmount = mapQueryState(targets, (data) =>
-    data.length === 0 ? null : sumBy(data, ({ amount }) => amount),
-  );
-  return <TargetTile {...view} targetAmount={targetAmount} />;
+  return view.isCompanyWide || !view.figures.data ? null : <TargetTile {...view} />;
 }
