@@ -1,4 +1,3 @@
-import IconArrowUp from "@tabler/icons-react-native/IconArrowUp";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import IconX from "@tabler/icons-react-native/IconX";
@@ -12,11 +11,12 @@ import { FieldErrorText } from "@/components/forms/field";
 import { Button } from "@/components/ui/button";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
-import { ListRow } from "@/components/ui/list-row";
+import type { ListRowProps } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { joinDetails } from "@/lib/format";
+import { CallingOrderList } from "./calling-order-list";
 
 interface PlanCustomersCardProps {
   /** In calling order. */
@@ -43,53 +43,30 @@ export function PlanCustomersCard({
     onChange(xorBy(customers, [customer], ({ id }) => id));
   }
 
-  function moveCustomer(customer: Customer, newIndex: number): void {
-    const otherCustomers = customers.filter(({ id }) => id !== customer.id);
-    onChange([...otherCustomers.slice(0, newIndex), customer, ...otherCustomers.slice(newIndex)]);
-  }
-
-  function renderRow(customer: Customer, index: number): ReactElement {
-    const { id, name, area } = customer;
+  function getRowProps(customer: Customer): ListRowProps {
+    const { name, area } = customer;
     const warning = getWarning(customer);
-    return (
-      <ListRow
-        key={id}
-        title={name}
-        subtitle={area}
-        leading={
-          <Text variant="heading" color="success" className="min-w-5 text-center">
-            {index + 1}
-          </Text>
-        }
-        trailingControl={
-          <>
-            {index > 0 && (
-              <IconButton
-                icon={IconArrowUp}
-                label={t("plans.moveEarlier", { name })}
-                onPress={() => moveCustomer(customer, index - 1)}
-              />
-            )}
-            <IconButton
-              icon={IconX}
-              label={t("plans.removeCustomer", { name })}
-              onPress={() => toggleCustomer(customer)}
-            />
-          </>
-        }
-      >
-        {warning !== null && (
-          <Text variant="caption" color="warning">
-            {warning}
-          </Text>
-        )}
-      </ListRow>
-    );
+    return {
+      title: name,
+      subtitle: area,
+      trailingControl: (
+        <IconButton
+          icon={IconX}
+          label={t("plans.removeCustomer", { name })}
+          onPress={() => toggleCustomer(customer)}
+        />
+      ),
+      children: warning !== null && (
+        <Text variant="caption" color="warning">
+          {warning}
+        </Text>
+      ),
+    };
   }
 
   return (
     <SectionCard icon={IconRoute} title={t("plans.callingOrder")}>
-      {customers.map(renderRow)}
+      <CallingOrderList items={customers} getRowProps={getRowProps} onReorder={onChange} />
       <CardBody>
         <Button variant="outline" icon={IconPlus} label={t("plans.addCustomers")} onPress={picker.open} />
         <FieldErrorText error={error} />

@@ -1,6 +1,5 @@
 import { useRoute } from "@react-navigation/native";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
-import { isEqual } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Strip } from "@/components/ui/strip";
@@ -8,6 +7,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { useNow } from "@/contexts/time-context";
 import { useRunningVisit } from "@/hooks/visits/use-running-visit";
 import { useShowVisit } from "@/hooks/visits/use-show-visit";
+import { isRecordRoute } from "@/lib/record-route";
 
 /** The visit in progress, on every screen but its own. */
 export function OpenVisitStrip(): ReactElement | null {
@@ -17,7 +17,7 @@ export function OpenVisitStrip(): ReactElement | null {
   const now = useNow();
   const visit = useRunningVisit();
   const showVisit = useShowVisit();
-  if (!visit || (route.name === "Visit" && isEqual(route.params, { id: visit.id }))) return null;
+  if (!visit || isRecordRoute(route, "Visit", visit.id)) return null;
 
   return (
     <Strip

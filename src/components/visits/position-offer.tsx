@@ -1,8 +1,11 @@
+import IconCurrentLocation from "@tabler/icons-react-native/IconCurrentLocation";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { suggestCustomerPosition, type Coordinates, type Customer, type Visit } from "@domain";
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { showToast } from "@/lib/toast";
 
@@ -25,13 +28,18 @@ export function PositionOffer({
   }
 
   return (
-    <Notice tone="info" title={t("visits.positionOffer")}>
+    <Card className="flex-row items-center gap-2 pl-3">
+      <Icon glyph={IconCurrentLocation} color="info" />
+      <Text variant="small" className="flex-1 py-2">
+        {t("visits.positionOffer")}
+      </Text>
       <Button
-        variant="outline"
+        variant="link"
         size="small"
-        label={t("visits.savePosition")}
+        label={t("common.save")}
+        accessibleName={t("visits.savePosition")}
         onPress={() => savePosition(suggestedPosition)}
       />
-    </Notice>
+    </Card>
   );
 }

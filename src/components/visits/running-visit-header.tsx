@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Visit } from "@domain";
@@ -8,7 +9,6 @@ import { HeaderCard } from "@/components/ui/header-card";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useNow } from "@/contexts/time-context";
 import { useDistanceText } from "@/hooks/visits/use-distance-text";
-import { joinDetails } from "@/lib/format";
 import { VisitFlagBadges } from "./visit-badges";
 
 export function RunningVisitHeader({ visit }: { visit: Visit }): ReactElement {
@@ -20,7 +20,7 @@ export function RunningVisitHeader({ visit }: { visit: Visit }): ReactElement {
   return (
     <HeaderCard
       title={visit.customer_name}
-      subtitle={joinDetails(t("visits.since", { time: formatTime(checkInAt) }), distanceText)}
+      subtitle={compact([t("visits.since", { time: formatTime(checkInAt) }), distanceText]).join("\n")}
       leading={<Avatar name={visit.customer_name} variant="header" />}
       trailing={<Badge tone="info" label={formatDuration(now - checkInAt)} />}
     >

@@ -15,6 +15,7 @@ import { useVisitActions } from "@/hooks/visits/use-visit-actions";
 import { useVisitCustomer } from "@/hooks/visits/use-visit-customer";
 import { useVisitOrders } from "@/hooks/visits/use-visit-orders";
 import { askConfirmation } from "@/lib/confirmation";
+import { isRecordRoute } from "@/lib/record-route";
 import { showToast } from "@/lib/toast";
 import { PositionOffer } from "./position-offer";
 import { RunningVisitHeader } from "./running-visit-header";
@@ -34,7 +35,7 @@ export function RunningVisit({ visit }: { visit: Visit }): ReactElement {
   function returnToCustomer(): void {
     const params = { id: visit.customer_id, endedVisitId: visit.id };
     // Going back further than one screen could close a half-written form.
-    const isPreviousRoute = navigation.getState()?.routes.at(-2)?.name === "Customer";
+    const isPreviousRoute = isRecordRoute(navigation.getState()?.routes.at(-2), "Customer", params.id);
     navigation.dispatch(
       isPreviousRoute ? StackActions.popTo("Customer", params) : StackActions.replace("Customer", params),
     );

@@ -41,7 +41,7 @@ export function VisitRow({ visit, omitsCustomer, omitsDay, omitsRep }: VisitRowP
       subtitle={
         omitsCustomer ? joinDetails(details, distanceText) : joinDetails(dayText, details, outcomeText)
       }
-      trailing={<VisitStatusBadge visit={visit} />}
+      trailing={!(omitsCustomer && outcomeText) && <VisitStatusBadge visit={visit} />}
       onPress={() => showVisit(visit)}
     >
       <VisitFlagBadges visit={visit} />

@@ -18,6 +18,7 @@ export const plans = {
   date: "Date",
   dayPassed: "Choose today or a later day.",
   callingOrder: "Calling order",
+  reorder: "Change calling order",
   addCustomers: "Add customers",
   moveEarlier: "Visit earlier: {{name}}",
   removeCustomer: "Remove: {{name}}",

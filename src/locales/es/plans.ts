@@ -20,6 +20,7 @@ export const plans: typeof english = {
   date: "Fecha",
   dayPassed: "Elige hoy o un día posterior.",
   callingOrder: "Orden de visita",
+  reorder: "Cambiar el orden de visita",
   addCustomers: "Añadir clientes",
   moveEarlier: "Visitar antes: {{name}}",
   removeCustomer: "Quitar: {{name}}",

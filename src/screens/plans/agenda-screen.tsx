@@ -3,9 +3,10 @@ import IconRoute from "@tabler/icons-react-native/IconRoute";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { dayKeySchema, getWeekRange, isPlanEditable, isSupervisor, type Visit } from "@domain";
+import { dayKeySchema, getWeekRange, isPlanEditable, isPlanned, isSupervisor, type Visit } from "@domain";
 import { CopyWeekButton } from "@/components/plans/copy-week-button";
 import { MoveDialog } from "@/components/plans/move-dialog";
+import { ReorderButton } from "@/components/plans/reorder-button";
 import { WeekCard } from "@/components/plans/week-card";
 import { ListTemplate } from "@/components/templates/list-template";
 import { Select } from "@/components/ui/select";
@@ -35,6 +36,7 @@ export function AgendaScreen({ route: { params = {} }, navigation }: RouteProps<
   const day = dayKeySchema.catch(today).parse(params.day);
   const week = getWeekRange(day);
   const { visits, countVisits } = useAgenda(repId, day);
+  const plannedVisits = visits.data?.filter(isPlanned) ?? [];
   const isWholeCompany = actor.role === "admin" && repId === undefined;
 
   function closeMoveDialog(hasMoved: boolean): void {
@@ -66,6 +68,9 @@ export function AgendaScreen({ route: { params = {} }, navigation }: RouteProps<
     <>
       <ListTemplate
         title={t("plans.agenda")}
+        headerActions={
+          repId !== undefined && plannedVisits.length > 1 && <ReorderButton visits={plannedVisits} />
+        }
         banner={banner}
         query={visits}
         getSectionTitle={repId === undefined ? ({ rep_id }) => getPersonName(rep_id) : undefined}

@@ -4,6 +4,7 @@ import { isPlanEditable } from "@domain";
 import { CustomerLinkCard } from "@/components/customers/customer-link-card";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { PlanActions } from "@/components/plans/plan-actions";
+import { PlanContactCard } from "@/components/plans/plan-contact-card";
 import { DetailTemplate } from "@/components/templates/detail-template";
 import { HeaderCard } from "@/components/ui/header-card";
 import { RunningVisit } from "@/components/visits/running-visit";
@@ -41,7 +42,7 @@ export function VisitScreen({ route }: RouteProps<"Visit">): ReactElement {
             <UnsentMark recordId={visit.id} />
           </HeaderCard>
           <CustomerLinkCard id={visit.customer_id} name={visit.customer_name} />
-          {visit.check_in_at !== null && <VisitLogCards visit={visit} />}
+          {isPlanEditable(visit) ? <PlanContactCard visit={visit} /> : <VisitLogCards visit={visit} />}
         </>
       )}
     </DetailTemplate>

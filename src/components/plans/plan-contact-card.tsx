@@ -1,0 +1,9 @@
+import type { ReactElement } from "react";
+import type { Visit } from "@domain";
+import { ContactCard } from "@/components/customers/contact-card";
+import { useVisitCustomer } from "@/hooks/visits/use-visit-customer";
+
+export function PlanContactCard({ visit }: { visit: Visit }): ReactElement | null {
+  const customer = useVisitCustomer(visit);
+  return customer ? <ContactCard customer={customer} /> : null;
+}
