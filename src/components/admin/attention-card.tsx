@@ -48,7 +48,9 @@ export function AttentionCard(): ReactElement {
   const pendingItems = items.filter(({ count }) => count > 0);
   const oldestRequest = requests.data?.[0];
   const isEmpty = pendingItems.length === 0 && heldCount === 0 && !inactiveOwners.data?.length;
-  const unreadyQuery = [requests, blockedOrderCounts, inactiveOwners].find(({ status }) => status !== "ready");
+  const unreadyQuery = [requests, blockedOrderCounts, inactiveOwners].find(
+    ({ status }) => status !== "ready",
+  );
 
   return (
     <SectionCard icon={IconAlertCircle} title={t("admin.attention.title")}>
