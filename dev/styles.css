@@ -70,6 +70,9 @@
   justify-content: space-between;
   gap: 12px;
 }
+.dev-desktop .dev-row > button {
+  flex: none;
+}
 
 .dev-desktop {
   display: flex;

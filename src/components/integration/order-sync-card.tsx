@@ -2,7 +2,7 @@ import IconPlugConnected from "@tabler/icons-react-native/IconPlugConnected";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getSyncPhase, type Order } from "@domain";
+import { getSyncPhase, isSyncBlocked, type Order } from "@domain";
 import { QueryRows } from "@/components/templates/query-rows";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { DetailField } from "@/components/ui/detail-field";
@@ -48,7 +48,7 @@ export function OrderSyncCard({ order }: { order: Order }): ReactElement | null 
       <CardBody>
         <SyncSummary order={order} variant="small" />
         <DetailField label={t("integration.reference")} value={order.external_ref} />
-        {isAdmin && <RetryButton order={order} />}
+        {isAdmin && isSyncBlocked(order) && <RetryButton order={order} />}
         {!isAdmin && phase === "failed" && (
           <Text variant="small" color="neutral">
             {t("integration.adminRetries")}

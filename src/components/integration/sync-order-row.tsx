@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import type { Order } from "@domain";
+import { isSyncBlocked, type Order } from "@domain";
 import { ListRow } from "@/components/ui/list-row";
 import { useFormatter } from "@/contexts/formatter-context";
 import { joinDetails } from "@/lib/format";
@@ -14,7 +14,7 @@ export function SyncOrderRow({ order }: { order: Order }): ReactElement {
     <ListRow
       title={order.customer_name}
       subtitle={joinDetails(order.number, formatMoney(order.total))}
-      trailingControl={<RetryButton order={order} className="mr-3" />}
+      trailingControl={isSyncBlocked(order) && <RetryButton order={order} className="mr-3" />}
       onPress={() => navigation.navigate("Order", { id: order.id })}
     >
       <SyncSummary order={order} variant="caption" />

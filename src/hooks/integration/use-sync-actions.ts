@@ -22,6 +22,8 @@ export function useSyncActions(): SyncActions {
 
   return {
     async retryOrder({ id, number }) {
+      // The order is no longer blocked while it is pushed, so its button and spinner disappear.
+      showToast(t("integration.toasts.sending", { number }));
       const event = await callFunction("retryOrderSync", { order_id: id });
       if (event === null) {
         showToast(t("integration.toasts.alreadyQueued", { number }));

@@ -44,6 +44,7 @@ export const integration = {
       "This sends everything that was approved before the internal system was connected. An order that someone has already entered there by hand could appear twice.",
   },
   toasts: {
+    sending: "Sending {{number}}…",
     synced: "{{number}} has reached the internal system.",
     failed: "{{number}} failed to sync. {{outcome}}.",
     alreadyQueued: "{{number}} is already sent or on its way.",

@@ -52,6 +52,7 @@ export const integration: typeof english = {
       "Se enviará todo lo aprobado antes de conectar el sistema interno. Si alguien ya introdujo allí un pedido a mano, podría aparecer dos veces.",
   },
   toasts: {
+    sending: "Enviando {{number}}…",
     synced: "{{number}} ha llegado al sistema interno.",
     failed: "{{number}} no se pudo sincronizar. {{outcome}}.",
     alreadyQueued: "{{number}} ya se envió o está de camino.",
