@@ -8,14 +8,13 @@ const BRAND_COLOR = "#15803d";
 const LOCALE_FILES = { en: "./assets/locales/en.json", es: "./assets/locales/es.json" };
 
 /** A variable that is left blank in .env counts as unset. */
-function readVariable(name: string): string | undefined {
-  const { [name]: value } = process.env;
+function normalizeVariable(value: string | undefined): string | undefined {
   return value?.trim() || undefined;
 }
 
 export default function buildConfig(): ExpoConfig {
-  const appId = readVariable("APP_ID") ?? "com.roundbook.app";
-  const sentryDsn = readVariable("SENTRY_DSN");
+  const appId = normalizeVariable(process.env.APP_ID) ?? "com.roundbook.app";
+  const sentryDsn = normalizeVariable(process.env.SENTRY_DSN);
 
   return {
     name: "Roundbook",
@@ -75,18 +74,18 @@ export default function buildConfig(): ExpoConfig {
       ...(sentryDsn ? ["@sentry/react-native/expo"] : []),
       [
         "./plugins/with-key-pinning",
-        { allowsLocalNetworking: readVariable("APP_VARIANT") === "development" },
+        { allowsLocalNetworking: normalizeVariable(process.env.APP_VARIANT) === "development" },
       ],
       "./plugins/with-storage-capacity",
       "./plugins/with-android-accent-color",
       "./plugins/with-release-check",
     ],
     extra: {
-      FIREBASE_API_KEY: readVariable("FIREBASE_API_KEY"),
-      FIREBASE_PROJECT_ID: readVariable("FIREBASE_PROJECT_ID"),
-      FIREBASE_FUNCTIONS_REGION: readVariable("FIREBASE_FUNCTIONS_REGION"),
+      FIREBASE_API_KEY: normalizeVariable(process.env.FIREBASE_API_KEY),
+      FIREBASE_PROJECT_ID: normalizeVariable(process.env.FIREBASE_PROJECT_ID),
+      FIREBASE_FUNCTIONS_REGION: normalizeVariable(process.env.FIREBASE_FUNCTIONS_REGION),
       SENTRY_DSN: sentryDsn,
-      eas: { projectId: readVariable("EAS_PROJECT_ID") },
+      eas: { projectId: normalizeVariable(process.env.EAS_PROJECT_ID) },
     },
   };
 }

@@ -4,16 +4,16 @@ import Constants from "expo-constants";
 import { deleteApp, getApps } from "firebase/app";
 import { getAuth } from "firebase/auth";
 import { setLogLevel } from "firebase/firestore";
-import { COMPANY_ID } from "@domain";
-import { getInstallationId } from "@/services/ids";
-import { createSecureStorage } from "@/services/secure-storage";
-import { PhoneApp } from "@/startup/phone-app";
-import { startApp } from "@/startup/start-app";
 import pinnedKeys from "../../pinned-keys.json";
 import { buildProfile } from "../support/records";
 import { File, resetFileSystem } from "./support/file-system-mock";
 import { emitPinFailure, NO_CONNECTION, pinningModule, setConnection } from "./support/network-mock";
 import { keychain } from "./support/secure-store-mock";
+import { getInstallationId } from "@/services/ids";
+import { createSecureStorage } from "@/services/secure-storage";
+import { PhoneApp } from "@/startup/phone-app";
+import { startApp } from "@/startup/start-app";
+import { COMPANY_ID } from "@domain";
 
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 

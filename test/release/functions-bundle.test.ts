@@ -1,6 +1,5 @@
 import { cp, mkdir, readFile, symlink } from "node:fs/promises";
 import path from "node:path";
-import { DISPATCH_FUNCTION_NAME } from "@domain";
 import {
   copyProject,
   createTemporaryDirectory,
@@ -9,6 +8,7 @@ import {
   removeDirectory,
   runCommand,
 } from "./support";
+import { DISPATCH_FUNCTION_NAME } from "@domain";
 
 let deployDirectory;
 let bundle;

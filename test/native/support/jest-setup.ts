@@ -33,7 +33,8 @@ jest.mock(
 globalThis.fetch = jest.fn(() => Promise.reject(new TypeError("Network request failed")));
 
 // The first render compiles the modules that React Native loads lazily.
-configure({ asyncUtilTimeout: 30_000 });
+jest.setTimeout(180_000);
+configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(() => {
   resetFileSystem();
