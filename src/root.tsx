@@ -34,10 +34,20 @@ function SessionNavigator(): ReactElement {
   );
 }
 
+/** Android mounts the root again for each new activity. A second session would run a second outbox. */
+const sessions = new WeakMap<FirebaseConnection, Session>();
+
+async function loadSession({ services, firebase }: RootProps): Promise<Session> {
+  const session =
+    sessions.get(firebase) ??
+    (await Session.restore(createBackend(firebase), { ...services, getDeviceTime: () => Date.now() }));
+  sessions.set(firebase, session);
+  return session;
+}
+
 function SessionLoader({ services, firebase }: RootProps): ReactElement | null {
-  const session = useAsyncValue(() =>
-    Session.restore(createBackend(firebase), { ...services, getDeviceTime: () => Date.now() }),
-  );
+  const session = useAsyncValue(() => loadSession({ services, firebase }));
+  useEffect(() => resetLaunchLink, []);
   if (!session) return null;
   return (
     <SessionContext value={session}>

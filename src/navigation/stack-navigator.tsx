@@ -10,6 +10,7 @@ import { mapValues } from "es-toolkit";
 import { createURL } from "expo-linking";
 import { useMemo, useState, type ComponentType, type ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { claimLaunchLink } from "./launch-link";
 import type { RouteDefinition, RouteName, StackParams } from "./types";
 import { ConfirmationDialog } from "@/components/ui/confirmation-dialog";
 import { OverlayHost } from "@/components/ui/overlay";
@@ -34,15 +35,6 @@ function useNavigationTheme(): Theme {
     const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page, card: colors.card } };
   }, [scheme, colors]);
-}
-
-const startedNavigators = new Set<RouteName>();
-
-/** Only a navigator's first mount follows the launch link: not the next sign-in, nor the restart after a crash. */
-function claimLaunchLink(initialRouteName: RouteName): boolean {
-  const isFirstMount = !startedNavigators.has(initialRouteName);
-  startedNavigators.add(initialRouteName);
-  return isFirstMount;
 }
 
 export function StackNavigator({ routes, initialRouteName }: StackNavigatorProps): ReactElement {
