@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
-import { getDayKey, isTaskFinished, isTaskOverdue, type Task } from "@domain";
+import { getDayKey, isTaskFinished, isTaskOverdue, type Instant, type Task } from "@domain";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { Button } from "@/components/ui/button";
 import { CheckMark } from "@/components/ui/check-mark";
@@ -20,9 +20,13 @@ function useTaskSubtitle(task: Task): string {
   const { formatTime, formatDateTime } = useFormatter();
   const actor = useActor();
   const getPersonName = usePersonName();
-  const isDueToday = getDayKey(task.due_at, useCompany().time_zone) === useToday();
+  const timeZone = useCompany().time_zone;
+  const today = useToday();
+  const formatInstant = (instant: Instant) =>
+    getDayKey(instant, timeZone) === today ? formatTime(instant) : formatDateTime(instant);
   return joinDetails(
-    t("tasks.dueAt", { time: isDueToday ? formatTime(task.due_at) : formatDateTime(task.due_at) }),
+    !isTaskFinished(task) && t("tasks.dueAt", { time: formatInstant(task.due_at) }),
+    task.completed_at !== null && formatInstant(task.completed_at),
     task.assignee_id !== actor.id && getPersonName(task.assignee_id),
     task.customer_name,
   );
