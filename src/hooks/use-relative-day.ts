@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { countDaysBetween, type DayKey } from "@domain";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useToday } from "@/contexts/time-context";
+import { countDaysBetween, type DayKey } from "@domain";
 
 /** Returns a formatter of day headings: "Yesterday", "Today", "Tomorrow" or "Thursday 7 January". */
 export function useRelativeDay(): (day: DayKey) => string {

@@ -1,3 +1,4 @@
+import { buildMessage, buildProfile } from "../support/records";
 import {
   buildMessageTimeline,
   buildUnreadQuery,
@@ -11,7 +12,6 @@ import {
   messageBodySchema,
   removeSentText,
 } from "@domain";
-import { buildMessage, buildProfile } from "../support/records";
 
 const rep = buildProfile();
 const colleague = buildProfile();

@@ -1,3 +1,4 @@
+import { buildProfile, buildTask } from "../support/records";
 import {
   buildTaskFormValues,
   buildTaskListQuery,
@@ -13,7 +14,6 @@ import {
   taskFormSchema,
   UNFINISHED_TASK_STATUSES,
 } from "@domain";
-import { buildProfile, buildTask } from "../support/records";
 
 const MADRID = "Europe/Madrid";
 const rep = buildProfile();

@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import { addDays, DAY_MS, getDayKey, HOUR_MS, MINUTE_MS } from "@domain";
 import { buildCustomer, buildTask } from "../support/records";
 import {
   chooseOption,
@@ -13,6 +12,7 @@ import {
   signIn,
   test,
 } from "./support";
+import { addDays, DAY_MS, getDayKey, HOUR_MS, MINUTE_MS } from "@domain";
 
 const TITLE = "Collect the price list";
 

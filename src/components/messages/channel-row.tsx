@@ -4,7 +4,6 @@ import IconUsers from "@tabler/icons-react-native/IconUsers";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { COMPANY_CHANNEL, getDayKey, type Message } from "@domain";
 import { CountBadge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
@@ -15,6 +14,7 @@ import { useToday } from "@/contexts/time-context";
 import type { ChannelSummary } from "@/hooks/messages/use-channel-summaries";
 import type { LastMessage } from "@/hooks/messages/use-last-messages";
 import { usePersonName } from "@/hooks/use-people";
+import { COMPANY_CHANNEL, getDayKey, type Message } from "@domain";
 
 function usePreviewText(message: LastMessage): string | undefined {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import IconSend2 from "@tabler/icons-react-native/IconSend2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { countMessageCharacters, LIMITS, messageBodySchema, type Message } from "@domain";
 import { FieldErrorText } from "@/components/forms/field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Input } from "@/components/ui/input";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useMessageComposer } from "@/hooks/messages/use-message-composer";
+import { countMessageCharacters, LIMITS, messageBodySchema, type Message } from "@domain";
 
 const COUNTER_THRESHOLD = LIMITS.messageLength * 0.9;
 

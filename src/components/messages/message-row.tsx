@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { DayKey, TimelineMessage } from "@domain";
 import { Avatar } from "@/components/ui/avatar";
 import { Text } from "@/components/ui/text";
 import { useActor } from "@/contexts/account-context";
@@ -9,6 +8,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { usePersonName } from "@/hooks/use-people";
 import { useRelativeDay } from "@/hooks/use-relative-day";
 import { mergeClasses } from "@/lib/merge-classes";
+import type { DayKey, TimelineMessage } from "@domain";
 
 function DayHeading({ day }: { day: DayKey }): ReactElement {
   const formatRelativeDay = useRelativeDay();

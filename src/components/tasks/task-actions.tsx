@@ -6,7 +6,6 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconPlayerPlay from "@tabler/icons-react-native/IconPlayerPlay";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TASK_MOVES, type Task } from "@domain";
 import { ActionBar } from "@/components/templates/scroll-content";
 import { ActionMenu } from "@/components/ui/action-menu";
 import type { ButtonProps } from "@/components/ui/button";
@@ -15,6 +14,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { TaskTicks } from "@/hooks/tasks/use-task-ticks";
 import { askConfirmation } from "@/lib/confirmation";
+import { TASK_MOVES, type Task } from "@domain";
 
 export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,6 @@ import IconNotes from "@tabler/icons-react-native/IconNotes";
 import IconUser from "@tabler/icons-react-native/IconUser";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { canSupervise, isTaskFinished, type Task } from "@domain";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { DetailField } from "@/components/ui/detail-field";
 import { Select } from "@/components/ui/select";
@@ -15,6 +14,7 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import { useAssigneeOptions } from "@/hooks/tasks/use-assignee-options";
 import { usePersonName } from "@/hooks/use-people";
 import { showToast } from "@/lib/toast";
+import { canSupervise, isTaskFinished, type Task } from "@domain";
 
 function AssigneeCard({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();

@@ -6,16 +6,6 @@ import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-  buildTaskFormValues,
-  getDefaultDueTime,
-  isSupervisor,
-  readTaskForm,
-  taskFormSchema,
-  type Task,
-  type TaskDetails,
-  type TaskFormValues,
-} from "@domain";
 import { CustomerField } from "@/components/customers/customer-field";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { DateField } from "@/components/forms/date-field";
@@ -28,6 +18,16 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import { useAssigneeOptions } from "@/hooks/tasks/use-assignee-options";
 import { usePersonName } from "@/hooks/use-people";
 import { showToast } from "@/lib/toast";
+import {
+  buildTaskFormValues,
+  getDefaultDueTime,
+  isSupervisor,
+  readTaskForm,
+  taskFormSchema,
+  type Task,
+  type TaskDetails,
+  type TaskFormValues,
+} from "@domain";
 
 interface TaskFormProps {
   task: Task | null;

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
-import type { Message } from "@domain";
 import { useWorkspace } from "@/contexts/workspace-context";
+import type { Message } from "@domain";
 
 /** Returns a function that marks a message, and all earlier ones of its channel, as read on this phone. */
 export function useMarkRead(): (message: Message) => void {

@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
-import { EMPTY_MESSAGE_DRAFT, getSendAttempt, removeSentText, type Message } from "@domain";
+import { useUnsavedValue } from "../use-unsaved-value";
 import { useActor } from "@/contexts/account-context";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { getErrorMessage, isExpectedError } from "@/lib/error-message";
-import { useUnsavedValue } from "../use-unsaved-value";
+import { EMPTY_MESSAGE_DRAFT, getSendAttempt, removeSentText, type Message } from "@domain";
 
 interface MessageComposer {
   text: string;

@@ -1,4 +1,11 @@
 import { useMemo } from "react";
+import { usePendingUpdates } from "../data/use-outbox";
+import { useTotalCount } from "../data/use-record-count";
+import { PAGE_SIZE, useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
+import { useActor, useCompany } from "@/contexts/account-context";
+import { useNow, useToday } from "@/contexts/time-context";
+import { mapQueryState, type QueryState } from "@/lib/query-state";
 import {
   buildTaskListQuery,
   getScopeFilters,
@@ -12,13 +19,6 @@ import {
   type TaskDay,
   type TaskListName,
 } from "@domain";
-import { useActor, useCompany } from "@/contexts/account-context";
-import { useNow, useToday } from "@/contexts/time-context";
-import { mapQueryState, type QueryState } from "@/lib/query-state";
-import { usePendingUpdates } from "../data/use-outbox";
-import { useTotalCount } from "../data/use-record-count";
-import { PAGE_SIZE, useRecords } from "../data/use-records";
-import { useWorkingSet } from "../data/use-working-set";
 
 function useTaskDay(): TaskDay {
   const today = useToday();

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import IconChecklist from "@tabler/icons-react-native/IconChecklist";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
+import IconChecklist from "@tabler/icons-react-native/IconChecklist";
 import IconClockExclamation from "@tabler/icons-react-native/IconClockExclamation";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getDayKey, isSupervisor, isTaskFinished, TASK_LISTS, type Task, type TaskListName } from "@domain";
 import { TaskRow } from "@/components/tasks/task-row";
 import { TaskScopeBar, type TaskScope } from "@/components/tasks/task-scope-bar";
 import { ListTemplate } from "@/components/templates/list-template";
@@ -16,6 +15,7 @@ import { useActor, useCompany } from "@/contexts/account-context";
 import { useDueTasks, useTaskList } from "@/hooks/tasks/use-task-list";
 import { useTaskTicks } from "@/hooks/tasks/use-task-ticks";
 import { useRelativeDay } from "@/hooks/use-relative-day";
+import { getDayKey, isSupervisor, isTaskFinished, TASK_LISTS, type Task, type TaskListName } from "@domain";
 
 export function TaskListScreen(): ReactElement {
   const { t } = useTranslation();

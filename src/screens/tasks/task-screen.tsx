@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { isTaskFinished, isTaskOverdue } from "@domain";
 import { CustomerLinkCard } from "@/components/customers/customer-link-card";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { TaskActionBar, TaskHeaderActions } from "@/components/tasks/task-actions";
@@ -13,6 +12,7 @@ import { useNow } from "@/contexts/time-context";
 import { useRecord } from "@/hooks/data/use-record";
 import { useTaskTicks } from "@/hooks/tasks/use-task-ticks";
 import type { RouteProps } from "@/navigation/types";
+import { isTaskFinished, isTaskOverdue } from "@domain";
 
 export function TaskScreen({ route }: RouteProps<"Task">): ReactElement {
   const { t } = useTranslation();
