@@ -8,6 +8,7 @@ import { SessionContext, useSession } from "@/contexts/session-context";
 import { WorkspaceProvider } from "@/contexts/workspace-provider";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { getDeviceLocale, i18n } from "@/lib/i18n";
+import { resetLaunchLink } from "@/navigation/launch-link";
 import { SignedInNavigator } from "@/navigation/signed-in-navigator";
 import { SignedOutNavigator } from "@/navigation/signed-out-navigator";
 import type { Services } from "@/services/types";
