@@ -1,4 +1,15 @@
-import { buildProblemsCsv, guessColumns, readImport, readImportTable } from "@domain";
+import { invert } from "es-toolkit";
+import { imports as english } from "@/locales/en/imports";
+import { imports as spanish } from "@/locales/es/imports";
+import {
+  buildImportReport,
+  buildProblemsCsv,
+  buildTemplateCsv,
+  guessColumns,
+  IMPORT_KINDS,
+  readImport,
+  readImportTable,
+} from "@domain";
 
 const readProduct = (row) => readImport("products", `SKU;Name;Price\n${row}`);
 
@@ -77,6 +88,12 @@ describe("cells", () => {
     expect(problems).toEqual([{ line: 2, field: "phone", value, cause: "number_reformatted" }]);
   });
 
+  test("a cell of many megabytes is an ordinary problem", () => {
+    const { problems } = readImport("customers", `Name,Phone\nDeli,${"1".repeat(19_000_000)}`);
+
+    expect(problems.map(({ cause }) => cause)).toEqual(["phone_invalid"]);
+  });
+
   test("an empty optional cell gives no value", () => {
     const { rows } = readImport("customers", "Name,Phone,Notes\nDeli,0205550142,");
 
@@ -104,6 +121,13 @@ describe("cells", () => {
 describe("rows", () => {
   test.each(["A,Tea,12,50,box", "A,Tea,12,50,"])("%s has more cells than the header", (row) => {
     expect(readImport("products", `SKU,Name,Price,Unit\n${row}\nB,Milk,1.00,l`)).toMatchObject({
+      rows: [{ sku: "B" }],
+      problems: [{ line: 2, cause: "too_many_cells" }],
+    });
+  });
+
+  test("a value under the header's padding is an extra cell", () => {
+    expect(readImport("products", "SKU,Name,Price,\nA,Tea,12,50\nB,Milk,1.00,")).toMatchObject({
       rows: [{ sku: "B" }],
       problems: [{ line: 2, cause: "too_many_cells" }],
     });
@@ -140,15 +164,15 @@ describe("rows", () => {
 
 describe("the file of problem rows", () => {
   const text = "Name;Phone;Type\nDeli;0205550142;Retailer\n=Kiosk;+3312345678;Hotel";
-  const problemsCsv = buildProblemsCsv(
-    readImportTable("customers", text),
-    readImport("customers", text).problems,
-    {
-      lineHeader: "Line",
-      problemHeader: "Problem",
-      describeProblem: ({ cause }) => cause,
-    },
-  );
+  const table = readImportTable("customers", text);
+  const report = buildImportReport(table, readImport("customers", text).problems, [
+    { line: 2, status: "added" },
+  ]);
+  const problemsCsv = buildProblemsCsv(table.header, report.skipped, {
+    lineHeader: "Line",
+    problemHeader: "Problem",
+    describeProblem: ({ cause }) => cause,
+  });
 
   test("has each skipped row with its line and cause, and no formula", () => {
     expect(problemsCsv).toBe(
@@ -160,5 +184,20 @@ describe("the file of problem rows", () => {
     const { rows } = readImport("customers", problemsCsv.replace("Hotel", "Other"));
 
     expect(rows).toEqual([{ line: 2, name: "=Kiosk", phone: "+3312345678", type: "other" }]);
+  });
+});
+
+describe.each([
+  ["English", english],
+  ["Spanish", spanish],
+])("the %s template", (_, { fields: labels }) => {
+  test.each(IMPORT_KINDS)("for %s has every column matched to its own field", (kind) => {
+    const header = buildTemplateCsv(kind, (field) => labels[field])
+      .trim()
+      .split(",");
+
+    const fieldByIndex = invert(guessColumns(kind, header));
+
+    expect(header.map((_, index) => labels[fieldByIndex[index]])).toEqual(header);
   });
 });

@@ -92,6 +92,16 @@ describe("matching", () => {
     expect(await server.getRecord("customers", customer.id)).toEqual(customer);
   });
 
+  test("finds a code that was set after the preview", async () => {
+    const customer = await insertCustomer({ name: "Kiosk" });
+    const { run } = await previewFile(server, admin, buildFile(NEW_CUSTOMER_CSV));
+    await server.callFunction(admin, "setCustomerCode", { customer_id: customer.id, code: "C1" });
+
+    await run();
+
+    expect(await server.listRecords("customers")).toMatchObject([{ id: customer.id, code: "C1" }]);
+  });
+
   test("skips a row that fits two customers", async () => {
     await Promise.all([insertCustomer({}), insertCustomer({})]);
 

@@ -1,8 +1,9 @@
 import { countBy, range } from "es-toolkit";
+import { testCallableAccess } from "../support/callable-table";
 import { importFile, previewFile } from "../support/imports";
 import { setUpTestServer } from "../support/jest-server";
 import { buildProduct } from "../support/records";
-import { MAX_IMPORT_CHUNK_SIZE } from "@domain";
+import { MAX_IMPORT_CHUNK_SIZE, readImport } from "@domain";
 
 const server = setUpTestServer();
 const kind = "products";
@@ -12,6 +13,12 @@ let admin;
 beforeEach(async () => {
   admin = await server.createUser({ role: "admin" });
 });
+
+const arrangeInput = () => ({ kind, rows: readImport(kind, text).rows, defaults: {} });
+testCallableAccess(server, [
+  { name: "previewImportRows", arrangeInput, allowed: ["admin"] },
+  { name: "importRows", arrangeInput, allowed: ["admin"] },
+]);
 
 test("a preview writes nothing", async () => {
   const { preview } = await previewFile(server, admin, { kind, text });

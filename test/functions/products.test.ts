@@ -1,4 +1,5 @@
 import { range } from "es-toolkit";
+import { testCallableAccess } from "../support/callable-table";
 import { setUpTestServer } from "../support/jest-server";
 import { buildProduct } from "../support/records";
 
@@ -13,6 +14,18 @@ beforeEach(async () => {
 function saveProduct(productId, fields = {}) {
   return server.callFunction(admin, "saveProduct", { product_id: productId, ...FIELDS, ...fields });
 }
+
+testCallableAccess(server, [
+  { name: "saveProduct", arrangeInput: () => ({ ...FIELDS, product_id: "first" }), allowed: ["admin"] },
+  {
+    name: "setProductActive",
+    arrangeInput: async () => ({
+      product_id: (await server.insertRecord("products", buildProduct())).id,
+      active: false,
+    }),
+    allowed: ["admin"],
+  },
+]);
 
 describe("saveProduct", () => {
   test("creates one active product when it is repeated", async () => {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { codeSchema, emailSchema, nameSchema, phoneSchema, typedAmountSchema } from "../fields";
+import { LIMITS } from "../limits";
 import { customerFieldsSchema } from "../records/customer";
 import { productFieldsSchema } from "../records/product";
 import type { ImportField } from "./rows";
@@ -46,9 +47,16 @@ export const CELL_SCHEMAS: Record<ImportField, CellSchema> = {
 };
 
 const MULTILINE_FIELDS: readonly ImportField[] = ["address", "notes"];
+/** Every field still refuses a cell of this length. Megabytes would overflow the regular expressions' stack. */
+const MAX_CELL_LENGTH = 4 * LIMITS.notesLength;
 
 /** The text that a person would have typed into the form's field. */
 export function cleanCell(field: ImportField, cell: string): string {
-  const text = cell.trim().replace(TEXT_FORMULA, "$1").replace(TEXT_PREFIX, "").normalize("NFC");
+  const text = cell
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
+    .replace(TEXT_FORMULA, "$1")
+    .replace(TEXT_PREFIX, "")
+    .normalize("NFC");
   return MULTILINE_FIELDS.includes(field) ? text : text.replace(/\s+/g, " ");
 }

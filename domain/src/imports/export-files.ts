@@ -1,8 +1,9 @@
-import { groupBy, without } from "es-toolkit";
+import { without } from "es-toolkit";
 import { toCsv } from "../csv";
 import { listImportFields } from "./columns";
+import type { ProblemRow } from "./report";
 import type { ImportField, ImportKind, ImportProblem } from "./rows";
-import type { ImportTable } from "./table";
+import type { TableRow } from "./table";
 
 export interface ProblemTexts {
   lineHeader: string;
@@ -16,11 +17,13 @@ export function buildTemplateCsv(kind: ImportKind, getLabel: (field: ImportField
 }
 
 /** The skipped rows with their original cells, so that the file can be corrected and imported in turn. */
-export function buildProblemsCsv(table: ImportTable, problems: ImportProblem[], texts: ProblemTexts): string {
-  const problemsByLine: Partial<Record<number, ImportProblem[]>> = groupBy(problems, ({ line }) => line);
-  const rows = table.rows.flatMap(({ line, cells }) => {
-    const descriptions = problemsByLine[line]?.map(texts.describeProblem);
-    return descriptions ? [[line, descriptions.join(" "), ...cells]] : [];
-  });
-  return toCsv([[texts.lineHeader, texts.problemHeader, ...table.header.cells], ...rows]);
+export function buildProblemsCsv(header: TableRow, rows: ProblemRow[], texts: ProblemTexts): string {
+  return toCsv([
+    [texts.lineHeader, texts.problemHeader, ...header.cells],
+    ...rows.map(({ line, problems, cells }) => [
+      line,
+      problems.map(texts.describeProblem).join(" "),
+      ...cells,
+    ]),
+  ]);
 }

@@ -66,6 +66,14 @@ function readRow(kind: ImportKind, { line, cells }: TableRow, columns: ColumnMap
   return { rows: problems.length === 0 ? [row] : [], problems };
 }
 
+/**
+ * An unquoted "12,50" shifts the cells after it. The shift shows as a longer row, even if its last cell is
+ * empty, or as a value past `columnCount` once a spreadsheet has padded the header to the same length.
+ */
+function hasExtraCells({ cells }: TableRow, header: TableRow, columnCount: number): boolean {
+  return cells.length > header.cells.length || cells.slice(columnCount).some((cell) => cell.trim() !== "");
+}
+
 /** Keeps the first row of each key. A customer row with a code also wins over a matching one without. */
 function removeDuplicates(kind: ImportKind, rows: ImportRow[]): ImportReading {
   const keyedRows = rows.map((row) => {
@@ -103,9 +111,10 @@ export function readImport(kind: ImportKind, text: string, options: ImportOption
   }));
   if (headerProblems.length > 0) return { rows: [], problems: headerProblems };
 
-  // An extra cell counts even when it is empty: "12,50" before an empty last column would read as 12.00.
+  const lastNamedIndex = header.cells.findLastIndex((name) => name.trim() !== "");
+  const columnCount = Math.max(lastNamedIndex, ...Object.values(columns)) + 1;
   const readings = table.rows.map((row): ImportReading =>
-    row.cells.length > header.cells.length
+    hasExtraCells(row, header, columnCount)
       ? { rows: [], problems: [{ line: row.line, cause: "too_many_cells" }] }
       : readRow(kind, row, columns),
   );

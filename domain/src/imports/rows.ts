@@ -71,7 +71,7 @@ type RowProblemCause =
   | "user_inactive"
   | "own_account";
 
-/** Each cause is a key under `imports.problems` in the locales. */
+/** Each cause is a key under `imports.problems` or `validation` in the locales. */
 export type ImportProblemCause = FileProblemCause | CellProblemCause | RowProblemCause;
 
 export interface ImportProblem {

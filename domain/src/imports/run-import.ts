@@ -1,7 +1,8 @@
 import { chunk, sortBy } from "es-toolkit";
 import { MAX_IMPORT_CHUNK_SIZE, type ImportJob } from "../callables/imports";
 import { getPrimaryKey } from "./match-keys";
-import type { AcceptedRow, ImportKind, ImportRow, RowOutcome } from "./rows";
+import { isWriteOutcome } from "./report";
+import type { ImportKind, ImportRow, RowOutcome } from "./rows";
 
 export interface ImportProgress {
   /** The outcomes of the rows that the server has confirmed so far. */
@@ -50,10 +51,6 @@ export function previewImport(job: ImportJob, transport: ImportTransport): Promi
     (rows) => transport.callFunction("previewImportRows", { ...job, rows }),
     transport,
   );
-}
-
-export function isWriteOutcome(outcome: RowOutcome): outcome is AcceptedRow {
-  return outcome.status === "added" || outcome.status === "changed";
 }
 
 /** Writes the rows that `preview` adds or changes, and returns their outcomes. Safe to repeat. */

@@ -86,7 +86,7 @@ function detectLayout(kind: ImportKind, text: string): Layout | undefined {
 export function readImportTable(kind: ImportKind, fileText: string): ImportTable | ImportProblem {
   if (fileText.length > MAX_IMPORT_BYTES) return { line: 1, cause: "file_too_large" };
 
-  const text = fileText.replace(/\r\n?/g, "\n");
+  const text = fileText.trimEnd().replace(/\r\n?/g, "\n");
   const nonTextIndex = text.search(NON_TEXT_CHARACTER);
   if (nonTextIndex >= 0) return { line: 1 + countLineBreaks(text.slice(0, nonTextIndex)), cause: "not_utf8" };
 

@@ -1,5 +1,37 @@
 export const catalog = {
+  title: "Products",
+  count_one: "{{count, number}} product",
+  count_other: "{{count, number}} products",
+  active: {
+    label: "Active",
+    empty: "No products yet",
+    emptyHint: "Import your price list, or tap + to add one product.",
+  },
+  archived: {
+    label: "Archived",
+    empty: "No archived products",
+    emptyHint: "Archive a product when you stop selling it. You can restore it from here.",
+  },
+  importFile: "Import a CSV file",
+  add: "Add product",
+  new: "New product",
+  edit: "Edit product",
+  sku: "SKU",
+  skuHint: "The product's code in the internal system.",
+  unit: "Unit",
+  unitHint: "What one of it is: a case, a bottle, a kg.",
+  price: "Unit price",
+  priceHint: "In {{currency}}. Submitted orders keep their prices.",
+  archive: "Archive product",
+  archiveTitle: "Archive “{{name}}”?",
+  archiveMessage:
+    "It can no longer be ordered. Submitted orders keep it, and you can restore it at any time.",
+  archiveConfirm: "Archive",
+  archivedNotice: "This product is archived and cannot be ordered.",
+  wasArchived: "Product archived",
+  restore: "Restore product",
+  wasRestored: "Product restored",
   refusals: {
-    sku_taken: "sku_taken",
+    sku_taken: "Another product already has this SKU. It may be archived.",
   },
 };

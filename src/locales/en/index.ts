@@ -43,7 +43,6 @@ export const en = {
     ...refusals,
     ...accounts.refusals,
     ...catalog.refusals,
-    ...imports.refusals,
     ...integration.refusals,
   },
   reports,

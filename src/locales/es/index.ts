@@ -44,7 +44,6 @@ export const es: typeof en = {
     ...refusals,
     ...accounts.refusals,
     ...catalog.refusals,
-    ...imports.refusals,
     ...integration.refusals,
   },
   reports,

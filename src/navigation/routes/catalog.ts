@@ -1,5 +1,17 @@
 import type { RouteTable } from "../types";
+import { ProductFormScreen } from "@/screens/catalog/product-form-screen";
+import { ProductListScreen } from "@/screens/catalog/product-list-screen";
+import { ImportScreen } from "@/screens/imports/import-screen";
+import type { ImportKind } from "@domain";
 
-export type CatalogParams = { Products: undefined; Import: { kind: "products" | "customers" | "users" } };
+export type CatalogParams = {
+  Products: undefined;
+  ProductForm: { id?: string } | undefined;
+  Import: { kind: ImportKind };
+};
 
-export const catalogRoutes = {} as RouteTable<CatalogParams>;
+export const catalogRoutes: RouteTable<CatalogParams> = {
+  Products: { component: ProductListScreen, path: "products", roles: ["admin"] },
+  ProductForm: { component: ProductFormScreen, path: "product-form", roles: ["admin"] },
+  Import: { component: ImportScreen, path: "import/:kind", roles: ["admin"] },
+};
