@@ -10,6 +10,7 @@ type GeneralRefusalReason =
   | "record_deleted"
   | "customer_unavailable"
   | "owner_unavailable"
+  | "earlier_change_refused"
   | "order_locked"
   | "visit_in_progress"
   | "visit_already_started";

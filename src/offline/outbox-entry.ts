@@ -1,7 +1,10 @@
 import {
+  appendChange,
+  correctReferences,
   getPolicy,
   mustFollowChange,
   needsRecordOf,
+  RefusalError,
   type Change,
   type Collection,
   type EditableCollection,
@@ -31,6 +34,18 @@ const FIXABLE_REFUSALS: readonly RefusalReason[] = [
 
 export function isFixable({ refusal }: OutboxEntry): boolean {
   return refusal === null || FIXABLE_REFUSALS.includes(refusal);
+}
+
+/** The changes of `entry` followed by `change`. Throws `RefusalError` when `change` could never be sent. */
+export function appendToEntry(entry: OutboxEntry | undefined, change: Change): Change[] {
+  if (!entry?.refusal) return appendChange(entry?.changes ?? [], change);
+  if (!isFixable(entry)) throw new RefusalError("earlier_change_refused");
+
+  // A fix has to reach the refused change, also when it cannot be merged into it.
+  const changes = entry.changes.map((earlier, index) =>
+    index === 0 ? correctReferences(earlier, change) : earlier,
+  );
+  return appendChange(changes, change);
 }
 
 export function isDeletion({ changes }: OutboxEntry): boolean {

@@ -1,10 +1,9 @@
 import { compact, isEqual, pickBy, uniq } from "es-toolkit";
 import type { Outbox } from "./outbox";
-import { getPendingUpdates } from "./outbox-entry";
+import { appendToEntry, getPendingUpdates } from "./outbox-entry";
 import type { RecordCache } from "./record-cache";
 import { createSerialQueue } from "./serial-queue";
 import {
-  appendChange,
   applyChange,
   getReferences,
   pickEditableFields,
@@ -107,7 +106,7 @@ export class RecordEditor {
       await outbox.writeEntry(record.id, (entry) => ({
         collection: edit.collection,
         record,
-        changes: appendChange(entry?.changes ?? [], change),
+        changes: appendToEntry(entry, change),
         refusal: null,
       }));
       this.lastChangeIds.set(record.id, change.id);

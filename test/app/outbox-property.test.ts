@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { HOUR_MS, TASK_MOVES } from "@domain";
-import { findRefusedEntry } from "@/offline/outbox-entry";
+import { findRefusedEntry, isFixable } from "@/offline/outbox-entry";
 import { buildLine, buildProduct } from "../support/records";
 import { OutboxSimulation } from "./outbox-simulation";
 
@@ -17,9 +17,15 @@ class SimulatedUser {
     this.simulation = simulation;
   }
 
+  isEditable(id) {
+    const entry = this.simulation.outbox.findEntry(id);
+    return !entry || isFixable(entry);
+  }
+
   pickRecord(collection, index, predicate = (_record) => true) {
     const records = [...this.savedRecords]
       .filter(([, saved]) => saved.collection === collection && saved.fields !== null)
+      .filter(([id]) => this.isEditable(id))
       .map(([id]) => this.simulation.editor.findRecord(collection, id))
       .filter((record) => record && !record.deleted_at && predicate(record));
     return records[index % records.length];

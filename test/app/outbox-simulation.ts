@@ -20,13 +20,13 @@ export class OutboxSimulation {
   readonly rep = buildProfile({ id: "rep" });
   readonly server = new MemoryStore(0);
   readonly conflicts = [];
+  readonly cache = new RecordCache();
   outbox: Outbox;
   editor: RecordEditor;
   sender: OutboxSender;
 
   private storage = new AndroidStorage();
   private idCount = 0;
-  private readonly cache = new RecordCache();
   private readonly runServerTransaction = createSerialQueue();
   private readonly faults: RequestFault[];
 

@@ -8,6 +8,8 @@ export const refusals = {
   record_deleted: "Someone deleted this meanwhile.",
   customer_unavailable: "The customer was deleted or is no longer yours.",
   owner_unavailable: "That person is no longer active in your team. Choose someone else.",
+  earlier_change_refused:
+    "An earlier change to this record could not be sent. Deal with it first in “Waiting to send”.",
   order_locked: "The order has been submitted and can no longer be changed.",
   visit_in_progress: "End current visit first",
   visit_already_started: "This visit has already been started.",

@@ -10,6 +10,8 @@ export const refusals: typeof english = {
   record_deleted: "Alguien lo ha eliminado entretanto.",
   customer_unavailable: "El cliente se ha eliminado o ya no es tuyo.",
   owner_unavailable: "Esa persona ya no está activa en tu equipo. Elige a otra.",
+  earlier_change_refused:
+    "No se pudo enviar un cambio anterior de este registro. Resuélvelo primero en «Pendiente de enviar».",
   order_locked: "El pedido ya se ha enviado y no se puede cambiar.",
   visit_in_progress: "Termina primero la visita en curso",
   visit_already_started: "Esta visita ya se ha iniciado.",
