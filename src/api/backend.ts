@@ -17,7 +17,7 @@ export function createBackend(connection: FirebaseConnection): Backend {
   const callFunction = createCallFunction(connection);
   return {
     ...createReadApi(connection.firestore),
-    ...createWriteApi(connection.firestore, callFunction),
+    ...createWriteApi(connection, callFunction),
     auth: createAuthApi(connection),
     callFunction,
     async reconnect() {

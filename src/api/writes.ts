@@ -1,11 +1,13 @@
 import { doc, runTransaction, serverTimestamp, type Firestore, type Transaction } from "firebase/firestore";
 import type { CallFunction } from "./callables";
+import type { FirebaseConnection } from "./connection";
 import { decodeDocument } from "./reads";
 import { awaitRequest, REQUEST_TIMEOUT_MS, RulesDenialError } from "./request";
 import { ConnectionError } from "@/lib/errors";
 import {
   commitChange,
   encodeRecord,
+  RefusalError,
   type Change,
   type ChangeEnvironment,
   type ChangeResult,
@@ -36,7 +38,10 @@ function wrapTransaction(firestore: Firestore, transaction: Transaction): Record
   };
 }
 
-export function createWriteApi(firestore: Firestore, callFunction: CallFunction): WriteApi {
+export function createWriteApi(
+  { auth, firestore }: FirebaseConnection,
+  callFunction: CallFunction,
+): WriteApi {
   async function runRecordTransaction<Result>(
     run: (transaction: RecordTransaction) => Promise<Result>,
   ): Promise<Result> {
@@ -64,6 +69,8 @@ export function createWriteApi(firestore: Firestore, callFunction: CallFunction)
           return await runRecordTransaction((transaction) => commitChange(transaction, change, environment));
         } catch (error) {
           if (!(error instanceof RulesDenialError)) throw error;
+          // The callable would run as whoever has signed in since the transaction started.
+          if (auth.currentUser?.uid !== environment.actor.id) throw new RefusalError("stale_token");
         }
       }
       return callFunction("commitChange", { ...change, expires_at: environment.now + REQUEST_TIMEOUT_MS });

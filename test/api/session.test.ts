@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 import { Timestamp } from "firebase-admin/firestore";
 import { DAY_MS } from "@domain";
+import { buildUpdateChange } from "../support/changes";
 import { setUpPhones } from "../support/jest-phones";
 import { setUpTestServer } from "../support/jest-server";
 import { buildCustomer } from "../support/records";
@@ -33,6 +34,21 @@ describe("a second user on the same phone", () => {
     expect(phone.outboxEntries).toEqual([]);
     expect(phone.editor.findRecord("customers", customer.id)).toBeNull();
     expect([...phone.storage.rows.values()].join()).not.toContain(customer.name);
+  });
+
+  test("does not send a change of the first user that was still in flight", async () => {
+    const firstRep = await server.createUser();
+    const customer = await server.insertRecord("customers", buildCustomer(firstRep));
+    const phone = await openPhone(await server.createUser({ role: "manager" }));
+    const change = buildUpdateChange("customers", customer, { notes: "By the first user" });
+
+    const request = phone.backend.sendChange(change, firstRep.id, {
+      actor: firstRep,
+      now: Date.now(),
+      timeZone: "UTC",
+    });
+
+    await expect(request).rejects.toMatchObject({ reason: "stale_token" });
   });
 
   test("leaves the first user's unsent work for their return", async () => {
