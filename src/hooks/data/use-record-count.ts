@@ -1,8 +1,11 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useFetchedData } from "./use-fetched-data";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { QueryState } from "@/lib/query-state";
-import type { Collection, RecordQuery } from "@domain";
+import { SECOND_MS, type Collection, type RecordQuery } from "@domain";
+
+/** Each count is billed, so the changes to a list within this time share one. */
+const RECOUNT_DELAY_MS = 5 * SECOND_MS;
 
 /** The number of records on the server that match `query`, whose `limit` is ignored. */
 export function useRecordCount<C extends Collection>(
@@ -20,12 +23,20 @@ export function useTotalCount<C extends Collection>(
   list: QueryState<unknown[]>,
 ): number | undefined {
   const isPartial = list.loadMore !== undefined;
-  const serverCount = useRecordCount(query, { isEnabled: false });
-  const recount = useEffectEvent(serverCount.refetch);
+  const serverCount = useRecordCount(query, { isEnabled: isPartial });
+  const [countedList, setCountedList] = useState(list.data);
+  if (!countedList && list.data) setCountedList(list.data);
 
+  const isOutdated = isPartial && list.data !== countedList;
+  const recount = useEffectEvent(() => {
+    setCountedList(list.data);
+    serverCount.refetch();
+  });
   useEffect(() => {
-    if (isPartial) recount();
-  }, [isPartial, list.data]);
+    if (!isOutdated) return;
+    const timer = setTimeout(() => recount(), RECOUNT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isOutdated]);
 
   return isPartial ? serverCount.data : list.data?.length;
 }
