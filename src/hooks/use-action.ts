@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { useServices } from "@/contexts/services-context";
-import { getErrorMessage, isExpectedError } from "@/lib/error-message";
+import { getErrorMessage } from "@/lib/error-message";
+import { isExpectedError } from "@/lib/errors";
 import { showToast } from "@/lib/toast";
 
 /** A press handler, which may be asynchronous. */

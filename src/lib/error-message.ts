@@ -3,13 +3,6 @@ import { AuthError, ConnectionError, StorageError } from "./errors";
 import { i18n } from "./i18n";
 import { LIMITS, RefusalError } from "@domain";
 
-/** Errors that have their own message. Any other error is a defect. */
-export function isExpectedError(error: unknown): boolean {
-  return [RefusalError, AuthError, ConnectionError, StorageError].some(
-    (ErrorClass) => error instanceof ErrorClass,
-  );
-}
-
 export function getErrorMessage(error: unknown): string {
   if (error instanceof RefusalError) return i18n.t(`refusals.${error.reason}`);
   if (error instanceof AuthError) return i18n.t(`auth.failures.${error.failure}`);

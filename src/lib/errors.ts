@@ -1,3 +1,5 @@
+import { RefusalError } from "@domain";
+
 /** The server could not be reached or did not answer in time. The request may still have been applied. */
 export class ConnectionError extends Error {
   override readonly name = "ConnectionError";
@@ -24,4 +26,11 @@ export class AuthError extends Error {
     super(`Authentication failed with "${failure}"`);
     this.failure = failure;
   }
+}
+
+/** Errors that have their own message. Any other error is a defect. */
+export function isExpectedError(error: unknown): boolean {
+  return [RefusalError, AuthError, ConnectionError, StorageError].some(
+    (ErrorClass) => error instanceof ErrorClass,
+  );
 }

@@ -5,7 +5,7 @@ import {
   persistQueryClientSave,
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
-import { orderBy } from "es-toolkit";
+import { orderBy, throttle } from "es-toolkit";
 import { createChunkedStorage } from "./chunked-storage";
 import { createEvictingStorage } from "./evicting-storage";
 import { VIEWED_SEGMENT } from "./record-cache";
@@ -17,6 +17,7 @@ import type { StorageServices } from "@/lib/persisted-store";
 const FORMAT_VERSION = "1";
 const SAVE_THROTTLE_MS = 250;
 const MAX_VIEWED_LENGTH = 750_000;
+const SEGMENTS = [...WORKING_SET_PART_NAMES, VIEWED_SEGMENT];
 
 /** Keeps the most recently updated queries that fit in `MAX_VIEWED_LENGTH`. */
 function serializeViewedSegment(client: PersistedClient): string {
@@ -31,53 +32,82 @@ function serializeViewedSegment(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
+export interface CachePersistence {
+  /** Resolves once the working set's current state is on disk, or has failed to be written. */
+  flushWorkingSet: () => Promise<void>;
+  stop: () => Promise<void>;
+}
+
 /**
- * Restores the cache from storage and keeps it saved. Each segment has its own persister, so that viewing
- * a list does not rewrite the product list. Resolves to a function that stops saving.
+ * Restores the cache from storage and keeps it saved. Each segment is stored separately, so that viewing
+ * a list does not rewrite the product list.
  */
 export async function persistCache(
   queryClient: QueryClient,
   { storage, crashReporter }: StorageServices,
   userId: string,
-): Promise<() => Promise<void>> {
+): Promise<CachePersistence> {
   const chunkedStorage = createChunkedStorage(
     createEvictingStorage(storage, [getCacheKey(userId, VIEWED_SEGMENT)]),
   );
-  const enqueueWrite = createSerialQueue();
-  let isStopped = false;
+  const enqueueSave = createSerialQueue();
+  const unsavedSegments = new Set<string>();
 
-  async function writeSegment(key: string, value: string): Promise<void> {
-    if (!isStopped) await chunkedStorage.setItem(key, value).catch(crashReporter.reportError);
-  }
-
-  async function persistSegment(segment: string): Promise<() => void> {
+  // A persister is used once, which bypasses its throttle. That throttle resolves before it has written,
+  // and when the phone's clock is set back it waits for the clock to catch up.
+  function createPersistOptions(segment: string) {
     const persister = createAsyncStoragePersister({
       key: getCacheKey(userId, segment),
-      storage: { ...chunkedStorage, setItem: (key, value) => enqueueWrite(() => writeSegment(key, value)) },
+      storage: {
+        ...chunkedStorage,
+        setItem: (key, value) => chunkedStorage.setItem(key, value).catch(crashReporter.reportError),
+      },
       serialize: segment === VIEWED_SEGMENT ? serializeViewedSegment : JSON.stringify,
-      throttleTime: SAVE_THROTTLE_MS,
     });
-    const options = { queryClient, persister, buster: FORMAT_VERSION };
-    await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(crashReporter.reportError);
+    return { queryClient, persister, buster: FORMAT_VERSION };
+  }
 
-    return queryClient.getQueryCache().subscribe((event) => {
-      const [eventSegment] = event.query.queryKey as unknown[];
-      if (eventSegment !== segment || event.type !== "updated" || event.action.type !== "success") return;
-      void persistQueryClientSave({
-        ...options,
-        // The default would drop a query whose last refetch failed.
-        dehydrateOptions: {
-          shouldDehydrateQuery: ({ queryKey, state }) => queryKey[0] === segment && state.data !== undefined,
-        },
-      });
+  async function restoreSegment(segment: string): Promise<void> {
+    const options = { ...createPersistOptions(segment), maxAge: Infinity };
+    await persistQueryClientRestore(options).catch(crashReporter.reportError);
+  }
+
+  async function writeSegment(segment: string): Promise<void> {
+    if (!unsavedSegments.delete(segment)) return;
+    await persistQueryClientSave({
+      ...createPersistOptions(segment),
+      // The default would drop a query whose last refetch failed.
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ queryKey, state }) => queryKey[0] === segment && state.data !== undefined,
+      },
     });
   }
 
-  const unsubscribers = await Promise.all([...WORKING_SET_PART_NAMES, VIEWED_SEGMENT].map(persistSegment));
+  function saveSegment(segment: string): Promise<void> {
+    return enqueueSave(() => writeSegment(segment));
+  }
 
-  return async () => {
-    isStopped = true;
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
-    await enqueueWrite(() => Promise.resolve());
+  await Promise.all(SEGMENTS.map(restoreSegment));
+
+  const throttledSaves = new Map(
+    SEGMENTS.map((segment) => [segment, throttle(() => void saveSegment(segment), SAVE_THROTTLE_MS)]),
+  );
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== "updated" || event.action.type !== "success") return;
+    const [segment] = event.query.queryKey as [string];
+    unsavedSegments.add(segment);
+    throttledSaves.get(segment)?.();
+  });
+
+  return {
+    async flushWorkingSet() {
+      await Promise.all(WORKING_SET_PART_NAMES.map(saveSegment));
+    },
+    async stop() {
+      unsubscribe();
+      throttledSaves.forEach((save) => save.cancel());
+      unsavedSegments.clear();
+      await enqueueSave(() => Promise.resolve());
+    },
   };
 }

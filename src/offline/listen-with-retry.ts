@@ -1,5 +1,6 @@
 import { getBackoffDelay } from "./backoff";
 import type { Observer } from "@/api/reads";
+import { isExpectedError } from "@/lib/errors";
 import type { Unsubscribe } from "@/services/types";
 import { SECOND_MS } from "@domain";
 
@@ -19,10 +20,17 @@ interface RetryOptions<Data> {
   subscribe: (observer: Observer<Data>) => Unsubscribe;
   onData: (data: Data) => void;
   onStateChange?: (state: ListenerState) => void;
+  /** Called once for consecutive failures that a retry cannot resolve, such as a missing index. */
+  onUnexpectedError?: (error: unknown) => void;
 }
 
 /** Keeps a listener subscribed, with backoff after each error, and reports whether it is live. */
-export function listenWithRetry<Data>({ subscribe, onData, onStateChange }: RetryOptions<Data>): Unsubscribe {
+export function listenWithRetry<Data>({
+  subscribe,
+  onData,
+  onStateChange,
+  onUnexpectedError,
+}: RetryOptions<Data>): Unsubscribe {
   let state = CONNECTING;
   let failureCount = 0;
   let timer = setTimeout(() => setState(RECONNECTING), CONNECT_TIMEOUT_MS);
@@ -46,6 +54,7 @@ export function listenWithRetry<Data>({ subscribe, onData, onStateChange }: Retr
     },
     onError(error) {
       failureCount += 1;
+      if (failureCount === 1 && !isExpectedError(error)) onUnexpectedError?.(error);
       setState({ phase: "reconnecting", error });
       timer = setTimeout(() => (unsubscribe = subscribe(observer)), getBackoffDelay(failureCount));
     },

@@ -31,10 +31,12 @@ export class LiveQueries {
   private readonly listeners = new Map<string, SharedListener>();
   private readonly backend: ReadApi;
   private readonly cache: RecordCache;
+  private readonly onUnexpectedError: (error: unknown) => void;
 
-  constructor(backend: ReadApi, cache: RecordCache) {
+  constructor(backend: ReadApi, cache: RecordCache, onUnexpectedError: (error: unknown) => void) {
     this.backend = backend;
     this.cache = cache;
+    this.onUnexpectedError = onUnexpectedError;
   }
 
   /** Keeps the cached result of `query` current until the returned function is called. */
@@ -86,6 +88,7 @@ export class LiveQueries {
       subscribe: (observer) => this.subscribeToRecords(limitedQuery, observer),
       onData: (records) => this.cache.setResult(getLiveQueryKey(query), { query: limitedQuery, records }),
       onStateChange,
+      onUnexpectedError: this.onUnexpectedError,
     });
   }
 

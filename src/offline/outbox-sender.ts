@@ -1,7 +1,7 @@
 import { getBackoffDelay } from "./backoff";
 import type { Outbox } from "./outbox";
 import { findRefusedEntry, isReadyToSend, type OutboxEntry } from "./outbox-entry";
-import { ConnectionError } from "@/lib/errors";
+import { ConnectionError, isExpectedError } from "@/lib/errors";
 import type { Unsubscribe } from "@/services/types";
 import {
   getOwnership,
@@ -14,6 +14,8 @@ import {
 
 const DEFAULT_CONCURRENCY = 10;
 const FLUSH_TIMEOUT_MS = 15 * SECOND_MS;
+/** Fewer consecutive failures can be ordinary transaction contention. */
+const REPORTED_FAILURE_COUNT = 5;
 /** These concern the account, not the change, which can still succeed later. */
 const TEMPORARY_REFUSALS: readonly RefusalReason[] = ["stale_token", "account_inactive"];
 
@@ -22,8 +24,10 @@ export interface SenderOptions {
   sendChange: (change: Change, ownerId: string) => Promise<ChangeResult>;
   /** Awaited before each attempt. A rejection counts as a failed attempt. */
   prepareToSend: () => Promise<void>;
-  /** Called before the change leaves the outbox. */
-  onSent: (entry: OutboxEntry, result: ChangeResult) => void;
+  /** Awaited before the change leaves the outbox. */
+  onSent: (entry: OutboxEntry, result: ChangeResult) => void | Promise<void>;
+  /** Called when a record keeps failing with an error that is neither a connection failure nor a refusal. */
+  onUnexpectedError?: (error: unknown) => void;
   concurrency?: number;
 }
 
@@ -99,8 +103,8 @@ export class OutboxSender {
       await this.options.prepareToSend();
       await this.sendFirstChange(recordId);
       this.failureCounts.delete(recordId);
-    } catch {
-      this.scheduleRetry(recordId);
+    } catch (error) {
+      this.scheduleRetry(recordId, error);
     }
     this.inFlightIds.delete(recordId);
     this.sendReadyEntries();
@@ -114,7 +118,7 @@ export class OutboxSender {
     if (!this.unsubscribe || !entry || !change || !isReadyToSend(entry, outbox.getEntries())) return;
 
     try {
-      onSent(entry, await sendChange(change, getOwnership(entry.collection, entry.record).ownerId));
+      await onSent(entry, await sendChange(change, getOwnership(entry.collection, entry.record).ownerId));
       await outbox.updateEntry(recordId, ({ changes }) => ({
         changes: changes.filter(({ id }) => id !== change.id),
       }));
@@ -126,7 +130,7 @@ export class OutboxSender {
     }
   }
 
-  private scheduleRetry(recordId: string): void {
+  private scheduleRetry(recordId: string, error: unknown): void {
     if (!this.unsubscribe) return;
     const failureCount = (this.failureCounts.get(recordId) ?? 0) + 1;
     const timer = setTimeout(() => {
@@ -135,5 +139,7 @@ export class OutboxSender {
     }, getBackoffDelay(failureCount));
     this.failureCounts.set(recordId, failureCount);
     this.retryTimers.set(recordId, timer);
+    if (failureCount === REPORTED_FAILURE_COUNT && !isExpectedError(error))
+      this.options.onUnexpectedError?.(error);
   }
 }

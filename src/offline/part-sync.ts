@@ -12,6 +12,7 @@ export interface SyncDependencies {
   backend: ReadApi;
   cache: RecordCache;
   getNow: () => Instant;
+  onUnexpectedError: (error: unknown) => void;
 }
 
 interface PartSyncOptions<C extends Collection> extends SyncDependencies {
@@ -43,17 +44,20 @@ export class PartSync<C extends Collection> {
   /** An incremental listener cannot see a record leave, so a lower count on the server causes a full fetch. */
   verifyCount(): void {
     if (!this.options.isIncremental) return;
+    const countCachedRecords = () => this.getCachedResult()?.records.length ?? 0;
+    const initialCount = countCachedRecords();
     // After a failure, the next reconnection or return to the foreground verifies again.
     this.options.backend.countRecords(this.serverQuery).then((serverCount) => {
-      if (!this.unsubscribe || this.needsFullFetch) return;
-      if (serverCount >= (this.getCachedResult()?.records.length ?? 0)) return;
+      if (!this.unsubscribe || this.needsFullFetch || serverCount >= countCachedRecords()) return;
+      // The server may have counted before the records that joined during the request.
+      if (countCachedRecords() > initialCount) return this.verifyCount();
       this.needsFullFetch = true;
       this.listen();
     }, noop);
   }
 
   private listen(): void {
-    const { backend, isIncremental, onStateChange } = this.options;
+    const { backend, isIncremental, onStateChange, onUnexpectedError } = this.options;
     this.stop();
     this.unsubscribe = listenWithRetry<QueryResult<C>>({
       subscribe: (observer) =>
@@ -65,6 +69,7 @@ export class PartSync<C extends Collection> {
         onStateChange(state);
         if (state.phase === "live") this.verifyCount();
       },
+      onUnexpectedError,
     });
   }
 

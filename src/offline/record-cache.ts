@@ -1,6 +1,7 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
-import { orderBy } from "es-toolkit";
+import { isEqual, orderBy } from "es-toolkit";
 import {
+  matchesQuery,
   mergeRecords,
   type Collection,
   type EditableCollection,
@@ -21,6 +22,16 @@ export interface CachedResult<C extends Collection> {
 
 export function getResultKey(segment: string, collection: Collection, identity: unknown = null): QueryKey {
   return [segment, "records", collection, identity];
+}
+
+/** The records of `result` that match `query`, whose date range may have moved since `result` was fetched. */
+export function selectMatchingRecords<C extends Collection>(
+  result: CachedResult<C>,
+  query: RecordQuery<C>,
+): Records[C][] {
+  return isEqual(result.query.filters, query.filters)
+    ? result.records
+    : result.records.filter((record) => matchesQuery(record, query));
 }
 
 /** The server data of one user: a TanStack Query cache whose record queries all hold a `CachedResult`. */

@@ -5,6 +5,9 @@ import { PartSync, type SyncDependencies } from "./part-sync";
 import { WORKING_SET_PART_NAMES, WORKING_SET_PARTS, type PartName } from "./working-set-parts";
 import type { Actor, DayKey } from "@domain";
 
+/** The incremental parts that records leave. Products are archived and profiles anonymized, never deleted. */
+const SHRINKING_PART_NAMES: readonly PartName[] = ["customers", "teams"];
+
 interface RunningPart {
   query: unknown;
   sync: Pick<PartSync<never>, "stop" | "verifyCount">;
@@ -28,7 +31,7 @@ export class WorkingSet {
   }
 
   verifyCounts(): void {
-    for (const { sync } of this.runningParts.values()) sync.verifyCount();
+    for (const name of SHRINKING_PART_NAMES) this.runningParts.get(name)?.sync.verifyCount();
   }
 
   stop(): void {

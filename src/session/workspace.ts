@@ -4,14 +4,14 @@ import type { Backend } from "@/api/backend";
 import type { CallFunction } from "@/api/callables";
 import type { WriteApi } from "@/api/writes";
 import { ConnectionError } from "@/lib/errors";
-import { persistCache } from "@/offline/cache-persistence";
+import { persistCache, type CachePersistence } from "@/offline/cache-persistence";
 import { LiveQueries } from "@/offline/live-queries";
 import { getEntryLabel, type OutboxEntry } from "@/offline/outbox-entry";
 import { OutboxSender } from "@/offline/outbox-sender";
 import { RecordCache } from "@/offline/record-cache";
 import { RecordEditor } from "@/offline/record-editor";
 import { ServerClock } from "@/offline/server-clock";
-import type { UserStores } from "@/offline/user-stores";
+import type { ConflictNotice, UserStores } from "@/offline/user-stores";
 import { WorkingSet } from "@/offline/working-set";
 import type { NetworkStatus, Services, Unsubscribe } from "@/services/types";
 import {
@@ -54,12 +54,13 @@ export class Workspace {
   readonly liveQueries: LiveQueries;
 
   private readonly options: WorkspaceOptions;
-  private stopPersisting: (() => Promise<void>) | undefined;
+  private persistence: CachePersistence | undefined;
   private stopMonitoring: Unsubscribe | undefined;
 
   constructor(options: WorkspaceOptions) {
     const { backend, services, stores, actor } = options;
     const { outbox, clockReading } = stores;
+    const onUnexpectedError = services.crashReporter.reportError;
     this.options = options;
     this.id = services.generateId();
     this.backend = backend;
@@ -70,8 +71,13 @@ export class Workspace {
       outbox,
       fetchServerTime: () => backend.callFunction("getServerTime", {}),
     });
-    this.workingSet = new WorkingSet(actor, { backend, cache: this.cache, getNow: this.clock.getNow });
-    this.liveQueries = new LiveQueries(backend, this.cache);
+    this.workingSet = new WorkingSet(actor, {
+      backend,
+      cache: this.cache,
+      getNow: this.clock.getNow,
+      onUnexpectedError,
+    });
+    this.liveQueries = new LiveQueries(backend, this.cache, onUnexpectedError);
     this.editor = new RecordEditor({
       outbox,
       cache: this.cache,
@@ -83,13 +89,14 @@ export class Workspace {
       prepareToSend: () => this.clock.synchronize(),
       sendChange: (change, ownerId) => this.sendChange(change, ownerId),
       onSent: (entry, result) => this.handleSent(entry, result),
+      onUnexpectedError,
     });
   }
 
   /** Needs no connection. */
   async open(): Promise<void> {
     const { services, actor } = this.options;
-    this.stopPersisting = await persistCache(this.cache.queryClient, services, actor.id);
+    this.persistence = await persistCache(this.cache.queryClient, services, actor.id);
     this.workingSet.start(this.getToday());
     this.stopMonitoring = services.network.subscribe((status) => this.handleNetworkStatus(status));
   }
@@ -98,7 +105,7 @@ export class Workspace {
     this.stopMonitoring?.();
     this.sender.stop();
     this.workingSet.stop();
-    await this.stopPersisting?.();
+    await this.persistence?.stop();
   }
 
   getToday(): DayKey {
@@ -170,12 +177,16 @@ export class Workspace {
     }
   }
 
-  private handleSent(entry: OutboxEntry, { record, conflict }: ChangeResult): void {
-    const recordId = entry.record.id;
-    this.cache.storeRecord(entry.collection, recordId, record);
-    if (conflict === null) return;
+  private async handleSent(entry: OutboxEntry, { record, conflict }: ChangeResult): Promise<void> {
+    if (conflict !== null) this.addConflictNotice(entry, conflict);
+    this.cache.storeRecord(entry.collection, entry.record.id, record);
+    // Otherwise a kill could leave the record on disk in neither the outbox nor the cache.
+    await this.persistence?.flushWorkingSet();
+  }
 
-    const notice = { collection: entry.collection, recordId, label: getEntryLabel(entry), outcome: conflict };
+  private addConflictNotice(entry: OutboxEntry, outcome: ConflictNotice["outcome"]): void {
+    const recordId = entry.record.id;
+    const notice = { collection: entry.collection, recordId, label: getEntryLabel(entry), outcome };
     this.stores.conflicts.setState(({ notices }) => ({
       notices: [...notices.filter((other) => other.recordId !== recordId), notice],
     }));

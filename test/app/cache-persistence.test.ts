@@ -51,6 +51,18 @@ test("the cache is restored after a month without a connection", async () => {
   expect((await restoreCache(storage)).findRecord("products", product.id)).toEqual(product);
 });
 
+test("the cache is still saved after the phone's clock is set back", async () => {
+  const storage = new AndroidStorage();
+  const cache = await restoreCache(storage);
+  const product = buildProduct();
+  await saveResult(cache, getResultKey("products", "products"), []);
+
+  jest.setSystemTime(Date.now() - DAY_MS);
+  await saveResult(cache, getResultKey("products", "products"), [product]);
+
+  expect((await restoreCache(storage)).findRecord("products", product.id)).toEqual(product);
+});
+
 test("the oldest viewed lists are evicted first", async () => {
   const storage = new AndroidStorage();
   const cache = await restoreCache(storage);

@@ -8,7 +8,7 @@ import { useToday } from "@/contexts/time-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { QueryState } from "@/lib/query-state";
 import { CONNECTING } from "@/offline/listen-with-retry";
-import { getResultKey } from "@/offline/record-cache";
+import { getResultKey, selectMatchingRecords } from "@/offline/record-cache";
 import {
   WORKING_SET_PART_NAMES,
   WORKING_SET_PARTS,
@@ -29,7 +29,7 @@ export function useWorkingSet<Name extends PartName>(
   const result = useCachedResult<PartCollections[Name]>(getResultKey(name, query.collection));
   const pendingUpdates = usePendingUpdates(query.collection);
   const records = useMemo(
-    () => result && mergeRecords(result.records, pendingUpdates, query),
+    () => result && mergeRecords(selectMatchingRecords(result, query), pendingUpdates, query),
     [result, pendingUpdates, query],
   );
   const listenerState = useStore(workingSet.listenerStates, (states) => states[name] ?? CONNECTING);

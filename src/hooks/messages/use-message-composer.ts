@@ -3,7 +3,8 @@ import { useUnsavedValue } from "../use-unsaved-value";
 import { useActor } from "@/contexts/account-context";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
-import { getErrorMessage, isExpectedError } from "@/lib/error-message";
+import { getErrorMessage } from "@/lib/error-message";
+import { isExpectedError } from "@/lib/errors";
 import { EMPTY_MESSAGE_DRAFT, getSendAttempt, removeSentText, type Message } from "@domain";
 
 interface MessageComposer {
