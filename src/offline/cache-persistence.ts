@@ -1,36 +1,19 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type { QueryClient } from "@tanstack/react-query";
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-  type PersistedClient,
-} from "@tanstack/react-query-persist-client";
-import { orderBy, throttle } from "es-toolkit";
+import { persistQueryClientRestore, persistQueryClientSave } from "@tanstack/react-query-persist-client";
+import { throttle } from "es-toolkit";
 import { createChunkedStorage } from "./chunked-storage";
 import { createEvictingStorage } from "./evicting-storage";
 import { VIEWED_SEGMENT } from "./record-cache";
 import { createSerialQueue } from "./serial-queue";
 import { getCacheKey } from "./storage-keys";
+import { serializeViewedSegment } from "./viewed-segment";
 import { WORKING_SET_PART_NAMES } from "./working-set-parts";
 import type { StorageServices } from "@/lib/persisted-store";
 
 const FORMAT_VERSION = "1";
 const SAVE_THROTTLE_MS = 250;
-const MAX_VIEWED_LENGTH = 750_000;
 const SEGMENTS = [...WORKING_SET_PART_NAMES, VIEWED_SEGMENT];
-
-/** Keeps the most recently updated queries that fit in `MAX_VIEWED_LENGTH`. */
-function serializeViewedSegment(client: PersistedClient): string {
-  let totalLength = 0;
-  const queries = orderBy(client.clientState.queries, [({ state }) => state.dataUpdatedAt], ["desc"]).filter(
-    (query) => {
-      if (totalLength > MAX_VIEWED_LENGTH) return false;
-      totalLength += JSON.stringify(query).length;
-      return true;
-    },
-  );
-  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
-}
 
 export interface CachePersistence {
   /** Resolves once the working set's current state is on disk, or has failed to be written. */

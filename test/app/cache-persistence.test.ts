@@ -81,6 +81,23 @@ test("the oldest viewed lists are evicted first", async () => {
   expect(restoredCache.getResult(queryKeys[11]).records).toHaveLength(30);
 });
 
+test.each([
+  { length: 1_500_000, isStored: true },
+  { length: 3_000_000, isStored: false },
+])("a viewed result of $length characters evicts no list", async ({ length, isStored }) => {
+  const storage = new AndroidStorage();
+  const cache = await restoreCache(storage);
+  const listKey = getResultKey(VIEWED_SEGMENT, "customers", "list");
+  const largeKey = getResultKey(VIEWED_SEGMENT, "customers", "large");
+  await saveResult(cache, listKey, [buildCustomer(rep)]);
+
+  await saveResult(cache, largeKey, [buildCustomer(rep, { notes: "x".repeat(length) })]);
+
+  const restoredCache = await restoreCache(storage);
+  expect(restoredCache.getResult(listKey).records).toHaveLength(1);
+  expect(restoredCache.getResult(largeKey) !== undefined).toBe(isStored);
+});
+
 describe("chunked storage", () => {
   test("keeps characters that straddle a chunk boundary", async () => {
     const storage = createChunkedStorage(new AndroidStorage());
