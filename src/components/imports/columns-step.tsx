@@ -11,7 +11,6 @@ import { FormTemplate } from "@/components/templates/form-template";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { HeaderCard } from "@/components/ui/header-card";
 import type { Option } from "@/components/ui/option";
-import { Text } from "@/components/ui/text";
 import type { ImportFile } from "@/hooks/imports/use-import-file";
 import type { ImportSettings } from "@/hooks/imports/use-import-run";
 import { listImportFields, type ImportField, type ImportTable } from "@domain";
@@ -52,7 +51,6 @@ export function ColumnsStep({
     defaultValues: getSettingsValues(kind, settings),
   });
   const { control } = form;
-  const { errors } = form.formState;
   const columns = useWatch({ control, name: "columns" });
   const columnOptions = useColumnOptions(table);
   usePreventRemove(true, onBack);
@@ -67,13 +65,6 @@ export function ColumnsStep({
       title={t(`imports.${kind}.title`)}
       form={form}
       actions={[{ label: t("imports.preview"), onSubmit }]}
-      summary={
-        errors.columns && (
-          <Text variant="small" color="danger">
-            {t("imports.columnsIncomplete")}
-          </Text>
-        )
-      }
       isAutosaved
     >
       <HeaderCard

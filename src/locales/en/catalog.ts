@@ -19,7 +19,7 @@ export const catalog = {
   sku: "SKU",
   skuHint: "The product's code in the internal system.",
   unit: "Unit",
-  unitHint: "What one of it is: a case, a bottle, a kg.",
+  unitHint: "How it is sold: case, bottle, kg.",
   price: "Unit price",
   priceHint: "In {{currency}}. Submitted orders keep their prices.",
   archive: "Archive product",

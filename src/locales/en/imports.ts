@@ -59,7 +59,6 @@ export const imports = {
   unnamedColumn: "Column {{number}}",
   example: "For example: {{value}}",
   columnRequired: "Choose a column. Rows are recognised by it.",
-  columnsIncomplete: "A required column is not matched yet.",
   defaults: "Missing values",
   defaultFields: {
     unit: "Unit for new products",

@@ -63,7 +63,6 @@ export const imports: typeof english = {
   unnamedColumn: "Columna {{number}}",
   example: "Por ejemplo: {{value}}",
   columnRequired: "Elige una columna. Sirve para reconocer cada fila.",
-  columnsIncomplete: "Falta asignar una columna obligatoria.",
   defaults: "Datos que faltan",
   defaultFields: {
     unit: "Unidad de los productos nuevos",
