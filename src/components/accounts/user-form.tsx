@@ -49,7 +49,7 @@ export function UserForm({ userId, initialValues }: UserFormProps): ReactElement
       return form.setError("email", { message: "refusals.email_taken" }, { shouldFocus: true });
     }
     const { invitation } = await callFunction("inviteUser", user);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     if (invitation === "unsent") showToast(t("accounts.invitations.createdUnsent"), "warning");
     else showToast(t("accounts.invitations.sent", { count: 1 }));
   }
