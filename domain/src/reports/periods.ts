@@ -12,7 +12,7 @@ import {
 } from "../calendar";
 import { LIMITS } from "../limits";
 
-export const RANGE_PRESETS = ["today", "thisWeek", "thisMonth", "lastWeek", "lastMonth", "thisYear"] as const;
+export const RANGE_PRESETS = ["today", "thisWeek", "thisMonth", "lastMonth", "lastWeek", "thisYear"] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
 
 /** A preset follows the calendar, whereas a range is fixed. */

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getPeriodRange, RANGE_PRESETS, setRangeBound, type ReportPeriod } from "@domain";
+import { Field } from "@/components/forms/field";
 import { ListToolbar } from "@/components/templates/list-toolbar";
 import { DateSelect } from "@/components/ui/date-select";
-import { Text } from "@/components/ui/text";
 import { useToday } from "@/contexts/time-context";
 
 const RANGE_BOUNDS = ["from", "to"] as const;
@@ -29,16 +29,15 @@ export function PeriodControls({ period, onChange }: PeriodControlsProps): React
       />
       <View className="flex-row gap-2">
         {RANGE_BOUNDS.map((bound) => (
-          <View key={bound} className="flex-1 gap-0.5">
-            <Text variant="caption" color="neutral">
-              {t(`reports.columns.${bound}`)}
-            </Text>
-            <DateSelect
-              mode="date"
-              label={t(`reports.columns.${bound}`)}
-              value={dayRange[bound]}
-              onChange={(day) => onChange(setRangeBound(dayRange, bound, day))}
-            />
+          <View key={bound} className="flex-1">
+            <Field label={t(`reports.columns.${bound}`)}>
+              <DateSelect
+                mode="date"
+                label={t(`reports.columns.${bound}`)}
+                value={dayRange[bound]}
+                onChange={(day) => onChange(setRangeBound(dayRange, bound, day))}
+              />
+            </Field>
           </View>
         ))}
       </View>

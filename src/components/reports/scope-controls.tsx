@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { foldText, type Report, type Scope } from "@domain";
+import { Field } from "@/components/forms/field";
 import type { Option } from "@/components/ui/option";
 import { Select } from "@/components/ui/select";
 import { useActor } from "@/contexts/account-context";
@@ -47,21 +48,25 @@ export function ScopeControls({ scope, report, onChange }: ScopeControlsProps): 
     <View className="flex-row gap-2">
       {role === "admin" && (
         <View className="flex-1">
-          <Select
-            label={t("common.team")}
-            options={[{ value: UNFILTERED, label: t("dashboard.allTeams") }, ...teamOptions]}
-            value={scope.teamId ?? UNFILTERED}
-            onChange={(value) => onChange({ teamId: value === UNFILTERED ? undefined : value })}
-          />
+          <Field label={t("common.team")}>
+            <Select
+              label={t("common.team")}
+              options={[{ value: UNFILTERED, label: t("reports.allTeams") }, ...teamOptions]}
+              value={scope.teamId ?? UNFILTERED}
+              onChange={(value) => onChange({ teamId: value === UNFILTERED ? undefined : value })}
+            />
+          </Field>
         </View>
       )}
       <View className="flex-1">
-        <Select
-          label={t("roles.rep")}
-          options={[{ value: UNFILTERED, label: t("reports.allReps") }, ...repOptions]}
-          value={scope.ownerId ?? UNFILTERED}
-          onChange={(value) => onChange({ ...scope, ownerId: value === UNFILTERED ? undefined : value })}
-        />
+        <Field label={t("roles.rep")}>
+          <Select
+            label={t("roles.rep")}
+            options={[{ value: UNFILTERED, label: t("reports.allReps") }, ...repOptions]}
+            value={scope.ownerId ?? UNFILTERED}
+            onChange={(value) => onChange({ ...scope, ownerId: value === UNFILTERED ? undefined : value })}
+          />
+        </Field>
       </View>
     </View>
   );

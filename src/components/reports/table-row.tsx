@@ -15,13 +15,13 @@ type TableLayout = "inline" | "stacked" | "vertical";
 const LAYOUT_CLASSES: Record<TableLayout, Record<"row" | "name" | "cells" | "cell", string>> = {
   inline: {
     row: "flex-row items-center",
-    name: "w-2/5 py-1",
+    name: "w-[38%] py-1",
     cells: "flex-1 flex-row",
     cell: "min-h-11 flex-1 items-end justify-center",
   },
-  stacked: { row: "", name: "pt-2", cells: "flex-row", cell: "min-h-11 flex-1 items-end justify-center" },
+  stacked: { row: "pb-1", name: "pt-2", cells: "flex-row", cell: "min-h-11 flex-1 items-end justify-center" },
   vertical: {
-    row: "",
+    row: "pb-1",
     name: "pt-2",
     cells: "",
     cell: "min-h-11 flex-row items-center justify-between gap-2",

@@ -38,6 +38,7 @@ function defineOrderTable(t: TFunction, { formatMoney }: Formatter): TableDefini
         label: t(`reports.orders.${group}`),
         text: formatMoney(totals[`${group}_amount`]),
         detail: t("orders.count", { count: totals[`${group}_order_count`] }),
+        color: totals[`${group}_order_count`] > 0 ? "foreground" : "neutral",
       })),
   };
 }

@@ -10,6 +10,7 @@ export const reports = {
   },
   rangeTooLong: "A report covers at most {{limit, number}} days",
   rangeTooLongHint: "These dates span {{dayCount, number}} days. Choose a later start or an earlier end.",
+  allTeams: "All teams",
   allReps: "All reps",
   inactive: "No longer active",
   total: "Total",
@@ -32,7 +33,7 @@ export const reports = {
     ofTotal: "of {{total, number}}",
     averageDuration: "Average duration",
     withOrder: "With an order",
-    note: "Visits that were closed automatically are left out of the average.",
+    note: "Done is out of all visits, including those still planned. The average leaves out visits that were closed automatically.",
     empty: "No visits were planned or made on these dates.",
   },
   flags: {

@@ -13,7 +13,8 @@ export const reports: typeof english = {
   rangeTooLong: "Un informe abarca como máximo {{limit, number}} días",
   rangeTooLongHint:
     "Estas fechas abarcan {{dayCount, number}} días. Elige un inicio posterior o un final anterior.",
-  allReps: "Todos los comerciales",
+  allTeams: "Todos",
+  allReps: "Todos",
   inactive: "Ya no está en activo",
   total: "Total",
   empty: "Nada que mostrar",
@@ -35,7 +36,7 @@ export const reports: typeof english = {
     ofTotal: "de {{total, number}}",
     averageDuration: "Duración media",
     withOrder: "Con pedido",
-    note: "Las visitas cerradas automáticamente no entran en la media.",
+    note: "Las hechas se comparan con todas las visitas, incluidas las aún planificadas. La media no cuenta las cerradas automáticamente.",
     empty: "No hay visitas planificadas ni hechas en estas fechas.",
   },
   flags: {
