@@ -1,3 +1,6 @@
+import { assertQueriesAreIndexed } from "./index-coverage";
+
 export default async function tearDownEmulators() {
-  await globalThis.emulatorSuite.stop();
+  const { ports, stop } = globalThis.emulatorSuite;
+  await assertQueriesAreIndexed(ports).finally(stop);
 }

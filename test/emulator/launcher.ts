@@ -22,6 +22,8 @@ export interface EmulatorOptions {
   emulators?: ("auth" | "firestore" | "functions")[];
   /** Data is imported from this directory if it exists, and exported to it on `stop`. */
   dataDirectory?: string;
+  /** Relative to the project. The default is dev/functions.ts. */
+  functionsEntry?: string;
   watchFunctions?: boolean;
 }
 
@@ -93,7 +95,7 @@ async function waitUntilReady(child: ChildProcess, logPath: string): Promise<voi
   throw new Error(`The Firebase emulators exited during start-up:\n${await readFile(logPath, "utf8")}`);
 }
 
-/** Starts an emulator suite on free loopback ports, with the functions built from dev/functions.ts. */
+/** Starts an emulator suite on free loopback ports. */
 export async function startEmulators(options: EmulatorOptions): Promise<EmulatorSuite> {
   // Not under `LOCAL_DIRECTORY`: the CLI does not reload functions whose path includes a hidden directory.
   const directory = await mkdtemp(path.join(tmpdir(), "roundbook-"));
@@ -101,7 +103,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   await prepareDirectory(directory, ports);
 
   const bundler = await bundleFunctions(
-    path.join(PROJECT_DIRECTORY, "dev/functions.ts"),
+    path.join(PROJECT_DIRECTORY, options.functionsEntry ?? "dev/functions.ts"),
     path.join(directory, "functions"),
   );
   if (options.watchFunctions) await bundler.watch();

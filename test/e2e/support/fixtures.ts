@@ -1,4 +1,5 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from "@playwright/test";
+import { assertQueriesAreIndexed } from "../../emulator/index-coverage";
 import { acquireEmulators } from "../../emulator/shared-suite";
 import { TestServer } from "../../support/test-server";
 import { recordConsoleErrors } from "./console-errors";
@@ -36,7 +37,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const server = new TestServer(suite.ports);
       await provide(server);
       await server.close();
-      await suite.stop();
+      await assertQueriesAreIndexed(suite.ports).finally(suite.stop);
     },
     { scope: "worker", timeout: EMULATOR_START_TIMEOUT_MS },
   ],
