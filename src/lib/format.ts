@@ -5,6 +5,7 @@ import { parseISO } from "date-fns/parseISO";
 import { upperFirst } from "es-toolkit";
 import {
   getDayKey,
+  getTimeOfDay,
   MINUTE_MS,
   type Cents,
   type Company,
@@ -55,12 +56,6 @@ export function createFormatter(
   });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
   const percentFormat = new Intl.NumberFormat(locale, { style: "percent" });
-  const timeFormat = new Intl.DateTimeFormat("en-GB", {
-    timeZone,
-    hour: "2-digit",
-    minute: "2-digit",
-    hourCycle: "h23",
-  });
 
   function formatKey(key: DayKey, pattern: string): string {
     const isCurrentYear = key.slice(0, 4) === today.slice(0, 4);
@@ -70,6 +65,7 @@ export function createFormatter(
   }
   const formatDay = (day: DayKey) => formatKey(day, "d MMM");
   const formatDate = (instant: Instant) => formatDay(getDayKey(instant, timeZone));
+  const formatTime = (instant: Instant) => getTimeOfDay(instant, timeZone);
 
   return {
     formatMoney: (cents) => moneyFormat.format(cents / 100),
@@ -79,8 +75,8 @@ export function createFormatter(
     formatLongDay: (day) => upperFirst(formatKey(day, LONG_DAY_PATTERNS[locale])),
     formatMonth: (month) => formatKey(month, "LLLL"),
     formatDate,
-    formatTime: (instant) => timeFormat.format(instant),
-    formatDateTime: (instant) => `${formatDate(instant)}, ${timeFormat.format(instant)}`,
+    formatTime,
+    formatDateTime: (instant) => `${formatDate(instant)}, ${formatTime(instant)}`,
     formatDuration(durationMs) {
       const minutes = Math.max(0, Math.round(durationMs / MINUTE_MS));
       return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;

@@ -4,6 +4,7 @@ import {
   buildTaskListQuery,
   getDefaultDueTime,
   getTaskDay,
+  getTimeOfDay,
   groupDueTasks,
   matchesQuery,
   readTaskForm,
@@ -17,6 +18,20 @@ import {
 
 const MADRID = "Europe/Madrid";
 const rep = buildProfile();
+
+describe("getTimeOfDay on an iPhone with a 12-hour clock", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ["12:05 am", "00:05"],
+    ["9:30 am", "09:30"],
+    ["12:00 pm", "12:00"],
+    ["02:30\u202fPM", "14:30"],
+  ])("converts %s to %s", (formattedTime, expected) => {
+    jest.spyOn(Intl.DateTimeFormat.prototype, "format", "get").mockReturnValue(() => formattedTime);
+    expect(getTimeOfDay(0, "UTC")).toBe(expected);
+  });
+});
 
 describe("resolveWallTime", () => {
   test.each([

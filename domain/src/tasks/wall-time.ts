@@ -13,8 +13,17 @@ const getTimeFormat = memoize(
     new Intl.DateTimeFormat("en-GB", { timeZone, hour: "2-digit", minute: "2-digit", hourCycle: "h23" }),
 );
 
+/** "HH:mm". iOS can apply the phone's 12-hour setting despite `hourCycle`, and then formats "2:30 pm". */
+export function getTimeOfDay(instant: Instant, timeZone: string): string {
+  const [hourText, minuteText, dayPeriod] = getTimeFormat(timeZone).format(instant).split(/[:\s]/);
+  if (dayPeriod === undefined) return `${hourText}:${minuteText}`;
+
+  const hour = (Number(hourText) % 12) + (/^p/i.test(dayPeriod) ? 12 : 0);
+  return `${String(hour).padStart(2, "0")}:${minuteText}`;
+}
+
 export function getWallTime(instant: Instant, timeZone: string): WallTime {
-  return { day: getDayKey(instant, timeZone), time: getTimeFormat(timeZone).format(instant) };
+  return { day: getDayKey(instant, timeZone), time: getTimeOfDay(instant, timeZone) };
 }
 
 function parseAsUtc({ day, time }: WallTime): Instant {
