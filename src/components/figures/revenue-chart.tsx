@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import { getBookedAmount, type DayKey, type DayTotals } from "@domain";
 import { Text } from "@/components/ui/text";
@@ -11,6 +11,7 @@ import { AXIS_SECTION_COUNT, formatAxisValue, getAxisStep } from "./chart-axis";
 
 const PLOT_HEIGHT = 110;
 const AXIS_WIDTH = 40;
+const AXIS_FONT_SIZE = 12;
 const MAX_DAY_LABEL_COUNT = 11;
 
 interface RevenueChartProps {
@@ -23,6 +24,7 @@ interface RevenueChartProps {
 function RevenueLine({ days, selectedDay, width }: RevenueChartProps & { width: number }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const lineColor = colors["success-accent"];
   const points = days.map(({ day, totals }) => ({
     value: getBookedAmount(totals) / 100,
@@ -44,7 +46,8 @@ function RevenueLine({ days, selectedDay, width }: RevenueChartProps & { width: 
       noOfSections={AXIS_SECTION_COUNT}
       yAxisLabelTexts={range(AXIS_SECTION_COUNT + 1).map((index) => formatAxisValue(index * axisStep, t))}
       yAxisLabelWidth={AXIS_WIDTH}
-      yAxisTextStyle={{ color: colors.neutral, fontSize: 12 }}
+      // The chart has no `maxFontSizeMultiplier`, and truncates a label that exceeds `AXIS_WIDTH`.
+      yAxisTextStyle={{ color: colors.neutral, fontSize: AXIS_FONT_SIZE / fontScale }}
       yAxisThickness={0}
       xAxisColor={colors.border}
       rulesType="solid"
