@@ -52,6 +52,8 @@ export function MessageList({ query, listRef, onShowLatest }: MessageListProps):
         renderItem={renderMessage}
         contentContainerClassName="py-3"
         keyboardShouldPersistTaps="handled"
+        // On Android, text in a list that clips its subviews cannot be selected.
+        removeClippedSubviews={false}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onScroll={({ nativeEvent }) => setIsScrolledBack(nativeEvent.contentOffset.y > AUTOSCROLL_THRESHOLD)}
         onEndReached={loadMore}
