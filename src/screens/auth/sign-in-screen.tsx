@@ -59,6 +59,7 @@ export function SignInScreen({ route, navigation }: RouteProps<"SignIn">): React
         placeholder={t("auth.emailPlaceholder")}
         autoComplete="username"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus("password")}
         {...EMAIL_INPUT_PROPS}
       />
