@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
-import { vars } from "nativewind";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { colorScheme, vars } from "nativewind";
+import { useEffect, useMemo, type ReactElement, type ReactNode } from "react";
 import { useColorScheme, View } from "react-native";
 import { useStore, type StoreApi } from "zustand";
 import { PALETTES } from "@/constants/colors";
@@ -31,6 +31,9 @@ export function ThemeProvider({
     [scheme, preference, store],
   );
   const colorVariables = useMemo(() => vars(PALETTES[scheme]), [scheme]);
+
+  // Native controls, such as Android's date picker and the refresh spinner, follow the app's appearance.
+  useEffect(() => colorScheme.set(preference), [preference]);
 
   return (
     <ThemeContext value={theme}>

@@ -1,7 +1,7 @@
 import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
-import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import type { Tone } from "@/constants/colors";
@@ -15,6 +15,12 @@ interface NoticeProps {
 
 export function Notice({ tone, title, message, children }: NoticeProps): ReactElement {
   const isProblem = tone === "danger" || tone === "warning";
+
+  // VoiceOver and TalkBack do not announce a view because of its "alert" role.
+  useEffect(() => {
+    if (isProblem) AccessibilityInfo.announceForAccessibility(title);
+  }, [isProblem, title]);
+
   return (
     <View role={isProblem ? "alert" : "status"} className={`flex-row gap-2 rounded-lg p-3 bg-${tone}-tint`}>
       <Icon glyph={isProblem ? IconAlertCircle : IconInfoCircle} color={tone} />
