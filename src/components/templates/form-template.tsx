@@ -1,8 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useWindowDimensions, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { showToast } from "@/lib/toast";
 import { Screen, type ScreenProps } from "./screen";
@@ -14,6 +18,8 @@ import { useDiscardGuard } from "@/hooks/use-discard-guard";
 
 /** Leaves room for the error text under the focused field. */
 const FIELD_CLEARANCE = 40;
+/** At the default text size. In a lower window, the keyboard and the summary leave no room for the field. */
+const MIN_SUMMARY_WINDOW_HEIGHT = 700;
 
 interface FormAction<Output> extends Omit<ButtonProps, "onPress"> {
   /** Gets the validated values. It may navigate away; if it rejects, the form keeps its values. */
@@ -43,6 +49,9 @@ export function FormTemplate<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const { playHaptic } = useServices();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const showsSummary = !isKeyboardVisible || height >= MIN_SUMMARY_WINDOW_HEIGHT * fontScale;
   const [actionBarHeight, setActionBarHeight] = useState(0);
   const { isDirty } = useFormState({ control: form.control });
   const runSave = useDiscardGuard(isDirty && !isAutosaved, onDiscard);
@@ -71,7 +80,7 @@ export function FormTemplate<Values extends FieldValues, Output>({
         onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height)}
       >
         <ActionBar>
-          {summary}
+          {showsSummary && summary}
           <ButtonRow buttons={buttons} />
         </ActionBar>
       </KeyboardStickyView>

@@ -26,7 +26,7 @@ export function ListToolbar<Mode extends string>({
       contentContainerClassName="grow"
     >
       <View className="grow">
-        <ChoiceGroup {...mainFilter} />
+        <ChoiceGroup {...mainFilter} isSingleLine />
       </View>
     </ScrollView>
   );

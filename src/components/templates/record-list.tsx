@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import IconSearchOff from "@tabler/icons-react-native/IconSearchOff";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { QueryFallback } from "./query-fallback";
 import { ScrollContent } from "./scroll-content";
 import { Button } from "@/components/ui/button";
@@ -83,6 +83,7 @@ export function RecordList<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshing={false}
       onRefresh={query.refetch}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -5,6 +6,7 @@ import { ActionBar } from "./scroll-content";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Text } from "@/components/ui/text";
+import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 
 export interface BulkAction<Item> extends Omit<ButtonProps, "onPress"> {
   /** Selection ends when it resolves, unless it resolves to false. */
@@ -25,6 +27,8 @@ export function SelectionBar<Item>({
   onFinish,
 }: SelectionBarProps<Item>): ReactElement {
   const { t } = useTranslation();
+  useAndroidBackButton(onFinish, useIsFocused());
+
   const buttons = actions.map(({ onPress, ...button }) => ({
     ...button,
     isDisabled: selectedItems.length === 0,

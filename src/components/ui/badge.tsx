@@ -18,17 +18,20 @@ export function Badge({ label, tone }: { label: string; tone: Tone }): ReactElem
 /** A red counter on the top right corner of its parent. Hidden at zero. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
+  // Without a width of its own, an absolute view is limited to its parent's, which would truncate "99+".
   return (
-    <View className="pointer-events-none absolute -right-2.5 -top-1.5 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger-fill px-1">
-      <Text
-        variant="caption"
-        color="on-fill"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1}
-        className="font-bold"
-      >
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
-      </Text>
+    <View className="pointer-events-none absolute -right-2.5 -top-1.5 w-10 items-end">
+      <View className="h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger-fill px-1">
+        <Text
+          variant="caption"
+          color="on-fill"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          className="font-bold"
+        >
+          {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -40,16 +40,21 @@ function Choice({
   );
 }
 
-/** A few exclusive options, all in view. They wrap onto further lines when they do not fit. */
+/** A few exclusive options, all in view. They wrap when they do not fit, unless `isSingleLine` is set. */
 export function ChoiceGroup<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChoiceGroupProps<Value>): ReactElement {
+  isSingleLine = false,
+}: ChoiceGroupProps<Value> & { isSingleLine?: boolean }): ReactElement {
   const { playHaptic } = useServices();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={mergeClasses("flex-row gap-1.5", !isSingleLine && "flex-wrap")}
+    >
       {options.map((option) => (
         <Choice
           key={option.value}

@@ -16,12 +16,7 @@ interface DialogProps {
 /** A centred panel, open while it is mounted. For a yes-or-no question, call `askConfirmation`. */
 export function Dialog({ title, message, buttons, onClose, children }: DialogProps): ReactElement {
   return (
-    <Overlay
-      label={title}
-      onClose={onClose}
-      className="justify-center px-4 pb-12"
-      panelClassName="rounded-lg border"
-    >
+    <Overlay label={title} onClose={onClose} placement="center" panelClassName="rounded-lg border">
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
         <Text role="heading" variant="title">
           {title}

@@ -1,30 +1,20 @@
 import { Portal, PortalHost } from "@rn-primitives/portal";
-import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
+import { useEffect, useId, type ReactElement, type ReactNode } from "react";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
+import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 
 const TOP_MARGIN = 24;
+const PLACEMENT_CLASSES = { center: "justify-center px-4 pb-12", bottom: "justify-end" };
 
 const useOverlayStore = create(() => ({ openCount: 0 }));
 
-function useAndroidBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-}
-
 interface OverlayProps {
   label: string;
-  /** Positions the panel. */
-  className: string;
+  /** A "bottom" panel extends under the home bar. */
+  placement: keyof typeof PLACEMENT_CLASSES;
   panelClassName: string;
   onClose: () => void;
   children: ReactNode;
@@ -34,7 +24,7 @@ interface OverlayProps {
  * A modal panel that is open while it is mounted. It is a portal, because iOS cannot present one native modal
  * while it dismisses another. A portal renders one pass late, so keep a text input's state inside `children`.
  */
-export function Overlay({ label, className, panelClassName, onClose, children }: OverlayProps): ReactElement {
+export function Overlay({ label, placement, panelClassName, onClose, children }: OverlayProps): ReactElement {
   const id = useId();
   const insets = useSafeAreaInsets();
   useAndroidBackButton(onClose);
@@ -47,8 +37,18 @@ export function Overlay({ label, className, panelClassName, onClose, children }:
 
   return (
     <Portal name={id}>
-      <KeyboardAvoidingView key={id} behavior="padding" style={StyleSheet.absoluteFill}>
-        <View className={`flex-1 items-center ${className}`} style={{ paddingTop: insets.top + TOP_MARGIN }}>
+      <KeyboardAvoidingView
+        key={id}
+        accessibilityViewIsModal
+        behavior="padding"
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset={-insets.bottom}
+        style={StyleSheet.absoluteFill}
+      >
+        <View
+          className={`flex-1 items-center ${PLACEMENT_CLASSES[placement]}`}
+          style={{ paddingTop: insets.top + TOP_MARGIN }}
+        >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
           <View
             role="dialog"
@@ -56,6 +56,9 @@ export function Overlay({ label, className, panelClassName, onClose, children }:
             aria-label={label}
             onAccessibilityEscape={onClose}
             className={`w-full max-w-content shrink overflow-hidden border-border bg-card ${panelClassName}`}
+            style={
+              placement === "bottom" ? { paddingBottom: insets.bottom } : { marginBottom: insets.bottom }
+            }
           >
             {children}
           </View>

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { EmptyNote } from "./empty-state";
 import { ListRow, RowSelectionContext, type RowSelection } from "./list-row";
 import type { Option } from "./option";
@@ -41,6 +41,7 @@ function SearchableOptions<Value extends string>({
         data={options.filter(({ label }) => matchesSearch({ name: label }, searchText))}
         keyExtractor={({ value }) => value}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => renderOption(item)}
         ListEmptyComponent={<EmptyNote text={t("common.noMatches")} />}

@@ -2,7 +2,6 @@ import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
@@ -20,12 +19,11 @@ interface SheetProps {
 /** A panel at the bottom of the screen, open while it is mounted. */
 export function Sheet({ title, isTall = false, footer, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   return (
     <Overlay
       label={title}
       onClose={onClose}
-      className="justify-end"
+      placement="bottom"
       panelClassName={mergeClasses("rounded-t-2xl border-t", isTall && "flex-1")}
     >
       <View className="min-h-14 flex-row items-center border-b border-border pl-4 pr-1">
@@ -36,7 +34,6 @@ export function Sheet({ title, isTall = false, footer, onClose, children }: Shee
       </View>
       {isTall ? children : <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>}
       {footer && <View className="border-t border-border p-3">{footer}</View>}
-      <View style={{ height: insets.bottom }} />
     </Overlay>
   );
 }
