@@ -29,6 +29,19 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+// FlashList renders no rows until it has measured itself.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 360, height: 640 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 56 }),
+}));
+
+// Metro resolves this source. Jest would resolve the compiled build, whose gestures are not worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+
 // No test in this project reaches a server.
 globalThis.fetch = jest.fn(() => Promise.reject(new TypeError("Network request failed")));
 
