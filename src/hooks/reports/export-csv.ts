@@ -81,8 +81,9 @@ async function exportSummary({ reader, request, context }: ExportOptions): Promi
 async function exportRecords<C extends Collection, Column extends TranslatedColumn>(
   query: RecordQuery<C>,
   table: CsvTable<Records[C], Column>,
-  { reader, context, signal, onProgress }: ExportOptions,
+  options: ExportOptions,
 ): Promise<string> {
+  const { reader, context, signal, onProgress } = options;
   const totalCount = await reader.countRecords(query);
   assertRowCount(totalCount);
 
@@ -100,6 +101,8 @@ async function exportRecords<C extends Collection, Column extends TranslatedColu
     assertRowCount(rowCount);
     onProgress?.({ loadedCount: groupsById.size, totalCount: Math.max(totalCount, groupsById.size) });
   });
+  // A visit that was moved behind the cursor is on no page, so a short result is read again.
+  if (groupsById.size < totalCount) return exportRecords(query, table, options);
   return serializeGroups(buildCsvHeader(table.columns, context), [...groupsById.values()]);
 }
 
