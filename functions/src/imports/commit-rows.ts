@@ -1,5 +1,6 @@
 import { chunk, compact, union } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
+import { MAX_RECORDS_PER_COMMIT } from "../lib/bulk-update";
 import { readKeyHolderIds, writeKeyHolder } from "../lib/record-keys";
 import { decodeSnapshot, getReference } from "../lib/records";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
@@ -13,9 +14,6 @@ export interface CommitPolicy<C extends ImportedCollection> extends ImportPolicy
   /** Stored values that the commit keeps, because a later step changes them. */
   getDeferredFields?(current: Records[C]): Partial<Records[C]>;
 }
-
-/** A commit is limited to 10 MiB including index entries, and a customer has hundreds of those. */
-const ROWS_PER_TRANSACTION = 100;
 
 /** The records that the preview matched, and those that have taken one of the rows' keys since. */
 async function readCandidates<C extends ImportedCollection>(
@@ -53,6 +51,6 @@ export async function commitRows<C extends ImportedCollection>(
       return plans;
     });
 
-  const batchPlans = await Promise.all(chunk(rows, ROWS_PER_TRANSACTION).map(commitBatch));
+  const batchPlans = await Promise.all(chunk(rows, MAX_RECORDS_PER_COMMIT).map(commitBatch));
   return batchPlans.flat();
 }

@@ -1,56 +1,54 @@
+import { chunk } from "es-toolkit";
 import type { Firestore, Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { retryOnConflict, writeIfUnchanged } from "./optimistic";
 import { buildQuery, buildUpdate } from "./records";
 import { decodeRecord, type Collection, type FieldName, type RecordQuery, type Records } from "@domain";
 
 const PAGE_SIZE = 500;
+/**
+ * A commit is limited to 10 MiB, including the index entries that it adds and removes. A customer has one
+ * for each search key in each search index, and a change of team replaces about 30 KB of them.
+ */
+export const MAX_RECORDS_PER_COMMIT = 100;
 
 export interface BulkUpdate<C extends Collection> extends Pick<RecordQuery<C>, "collection" | "filters"> {
   /** The only fields that are fetched, and so the only ones that `buildFields` may read. */
   fieldMask: readonly FieldName<C>[];
-  /** Returns the fields to write, or null to skip the record. */
+  /** Returns the fields to write, or null to skip the record, as it must if an updated one still matches. */
   buildFields: (record: Records[C]) => Partial<Records[C]> | null;
 }
 
-interface PageResult {
-  updatedCount: number;
-  /** Undefined on the last page. */
-  cursor: QueryDocumentSnapshot | undefined;
-}
-
-async function updatePage<C extends Collection>(
-  pageQuery: Query,
-  update: BulkUpdate<C>,
-): Promise<PageResult> {
-  const { docs: documents } = await pageQuery.get();
-  const batch = pageQuery.firestore.batch();
-  let updatedCount = 0;
-  for (const document of documents) {
-    const fields = update.buildFields(decodeRecord<C>(document.data()));
-    if (fields === null) continue;
-    writeIfUnchanged(batch, document, buildUpdate(fields));
-    updatedCount += 1;
-  }
-  if (updatedCount > 0) await batch.commit();
-  return { updatedCount, cursor: documents[PAGE_SIZE - 1] };
-}
-
 /**
- * Updates the matching records page by page, and returns how many it wrote. It takes no locks: a page
- * in which a record changed after it was read is rejected whole, and is read again.
+ * Updates the matching records page by page, and returns how many it wrote. It takes no locks: a commit
+ * in which a record changed after it was read is rejected whole, and its page is read again.
  */
 export async function updateRecords<C extends Collection>(
   database: Firestore,
   update: BulkUpdate<C>,
 ): Promise<number> {
-  const query = buildQuery(database, { ...update, limit: PAGE_SIZE }).select(...update.fieldMask);
   let updatedCount = 0;
-  let cursor: PageResult["cursor"];
+
+  /** Returns the cursor of the next page; undefined on the last one. */
+  async function updatePage(pageQuery: Query): Promise<QueryDocumentSnapshot | undefined> {
+    const { docs: documents } = await pageQuery.get();
+    const writes = documents.flatMap((document) => {
+      const fields = update.buildFields(decodeRecord<C>(document.data()));
+      return fields === null ? [] : { document, fields };
+    });
+    for (const batchWrites of chunk(writes, MAX_RECORDS_PER_COMMIT)) {
+      const batch = database.batch();
+      for (const { document, fields } of batchWrites) writeIfUnchanged(batch, document, buildUpdate(fields));
+      await batch.commit();
+      updatedCount += batchWrites.length;
+    }
+    return documents[PAGE_SIZE - 1];
+  }
+
+  const query = buildQuery(database, { ...update, limit: PAGE_SIZE }).select(...update.fieldMask);
+  let cursor: QueryDocumentSnapshot | undefined;
   do {
     const pageQuery = cursor ? query.startAfter(cursor) : query;
-    const page = await retryOnConflict(() => updatePage(pageQuery, update));
-    updatedCount += page.updatedCount;
-    cursor = page.cursor;
+    cursor = await retryOnConflict(() => updatePage(pageQuery));
   } while (cursor);
   return updatedCount;
 }
