@@ -79,6 +79,12 @@ describe("a submitted order", () => {
     expect(order.team_id).toBe("north");
   });
 
+  test("has the customer's current name", async () => {
+    const { order } = await submitDraft(await insertDraft({ customer_name: "Mistyped Name" }));
+
+    expect(order.customer_name).toBe(customer.name);
+  });
+
   test("stays the rep's when a manager submits it, and the event names the manager", async () => {
     const manager = buildProfile({ role: "manager" });
 

@@ -71,6 +71,7 @@ async function commitSubmission(
   const order: Order = {
     ...storedOrder,
     ...priceOrder(pricedDraft.lines),
+    customer_name: customer.name,
     team_id: customer.team_id,
     status: "submitted",
     number: orderNumber(new Date(now), timeZone, counter.sequence),
