@@ -40,7 +40,10 @@ export function priceOrder<Line extends PriceableLine>(lines: readonly Line[]): 
 export type AmountProblem = "amount_invalid" | "amount_ambiguous" | "amount_too_large";
 export type AmountReading = { cents: Cents } | { problem: AmountProblem };
 
-const CURRENCY_MARK = /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})|(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})$/u;
+const CURRENCY_MARK = /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})|(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})$/gu;
+const CURRENCY_ABBREVIATION = /^(?:Bs|Fr|kr|RM|Rp|Rs|S\/)\.?|(?:Bs|Ft|Kč|kr|lei|zł)\.?$/;
+/** "99¢" and "50K€" are not in whole units of the currency. */
+const SCALED_CURRENCY_MARK = /\d\s*(?:¢|[KM]\p{Sc})/u;
 /** "1,234" and "1.234" are a thousand in one convention and a little over one in the other. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** Both capture the whole part, its grouping mark, which is the same throughout, and the fraction. */
@@ -49,7 +52,14 @@ const DECIMAL_COMMA_NUMBER = /^(\d*|[1-9]\d{0,2}([. '’])(?:\d{3}\2)*\d{3})(?:,
 
 /** Reads an amount typed with either decimal separator, optional grouping and an optional currency mark. */
 export function readAmount(text: string): AmountReading {
-  const numberText = text.trim().replace(CURRENCY_MARK, "").trim().replace(/\s/g, " ");
+  if (SCALED_CURRENCY_MARK.test(text)) return { problem: "amount_invalid" };
+
+  const numberText = text
+    .trim()
+    .replace(CURRENCY_MARK, "")
+    .replace(CURRENCY_ABBREVIATION, "")
+    .trim()
+    .replace(/\s/g, " ");
   if (AMBIGUOUS_NUMBER.test(numberText)) return { problem: "amount_ambiguous" };
 
   const match = DECIMAL_POINT_NUMBER.exec(numberText) ?? DECIMAL_COMMA_NUMBER.exec(numberText);

@@ -79,6 +79,12 @@ describe("reading an amount", () => {
     [" $12.99 ", 1_299],
     ["12,99 €", 1_299],
     ["EUR 12", 1_200],
+    ["$12.50 MXN", 1_250],
+    ["12,50 HK$", 1_250],
+    ["12,50 zł", 1_250],
+    ["12,50 kr.", 1_250],
+    ["S/ 12.50", 1_250],
+    ["Rs.50", 5_000],
   ])("%j is %d cents", (text, expected) => {
     expect(parseAmount(text)).toBe(expected);
   });
@@ -87,6 +93,9 @@ describe("reading an amount", () => {
     ["1,234", "amount_ambiguous"],
     ["1.000", "amount_ambiguous"],
     ["10000000000", "amount_too_large"],
+    ["99¢", "amount_invalid"],
+    ["50K€", "amount_invalid"],
+    ["1,5 M€", "amount_invalid"],
     ...["", ".", "$", "-5", "1e3", "12.3456", "0,125", "1,2,3", "12 34", "free"].map((text) => [
       text,
       "amount_invalid",
