@@ -16,3 +16,11 @@ test.each(["=1+1", "+33123456789", "-2+3", "@home", "\tx", " =1", "=1\nsecond li
     expect(Papa.parse(toCsv([[text]]), { delimiter: "," }).data).toEqual([[`'${text}`]]);
   },
 );
+
+test.each(["a;=1+1", "a\t=1+1"])("the text %j stays one cell under another delimiter", (text) => {
+  expect(toCsv([[text]])).toBe(`\uFEFF"${text}"`);
+});
+
+test("a decimal comma changes the delimiter and the numbers, but no text", () => {
+  expect(toCsv([["Water 1.5 l", 1234.5, -0.25, 3]], ",")).toBe('\uFEFFWater 1.5 l;"1234,5";"-0,25";3');
+});
