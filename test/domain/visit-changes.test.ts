@@ -286,15 +286,40 @@ describe("undoing a check-in", () => {
   });
 });
 
-test("a visit to a customer who was handed over meanwhile counts for the rep who made it", async () => {
-  store.setRecord("customers", {
-    ...customer,
-    ...buildHandoverFields("customers", customer, NOW),
-    owner_id: "other",
-    team_id: "south",
+describe("for a customer who was handed over meanwhile", () => {
+  const planCreation = buildCreateChange(
+    "visits",
+    { customer_id: customer.id, rep_id: rep.id, planned_for: TODAY },
+    parseTime("08:00"),
+  );
+
+  beforeEach(() => {
+    store.setRecord("customers", {
+      ...customer,
+      ...buildHandoverFields("customers", customer, NOW),
+      owner_id: "other",
+      team_id: "south",
+    });
   });
 
-  expect(await syncChanges(unplannedCheckIn)).toMatchObject({ rep_id: rep.id, team_id: "north" });
+  test("a visit counts for the rep who made it", async () => {
+    expect(await syncChanges(unplannedCheckIn)).toMatchObject({ rep_id: rep.id, team_id: "north" });
+  });
+
+  test("a plan goes to the new owner", async () => {
+    await syncChanges(planCreation);
+
+    expect(await store.getRecord("visits", planCreation.record_id)).toMatchObject({
+      rep_id: "other",
+      team_id: "south",
+    });
+  });
+
+  test("a check-in that is sent after its plan counts for the rep who made it", async () => {
+    const visit = await syncChanges(planCreation, buildNextChange(planCreation, CHECK_IN));
+
+    expect(visit).toMatchObject({ rep_id: rep.id, team_id: "north", status: "in_progress" });
+  });
 });
 
 test("a visit to a deleted customer is refused", async () => {

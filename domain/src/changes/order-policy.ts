@@ -1,10 +1,8 @@
-import { getOwnership } from "../collections";
 import { priceOrder } from "../money";
-import { canAccess } from "../permissions";
 import { orderFieldsSchema, type Order } from "../records/order";
 import { RefusalError } from "../refusal";
 import type { ChangeContext, ChangePolicy } from "./change";
-import { buildHandoverFields, requireCustomer } from "./ownership";
+import { followCustomer, requireCustomer } from "./ownership";
 
 const DRAFT_FIELDS = {
   status: "draft",
@@ -29,10 +27,7 @@ function assertDraft(order: Order): void {
 function attachCustomer(draft: Omit<Order, "customer_name">, context: ChangeContext<"orders">): Order {
   const customer = requireCustomer(context);
   const order = { ...draft, customer_name: customer.name, team_id: customer.team_id };
-  if (canAccess(context.actor, getOwnership("customers", customer))) return order;
-
-  // The customer was handed over while the draft was queued, so the draft follows it.
-  return { ...order, ...buildHandoverFields("orders", order, context.now), rep_id: customer.owner_id };
+  return followCustomer("orders", order, context);
 }
 
 export const orderPolicy: ChangePolicy<"orders"> = {

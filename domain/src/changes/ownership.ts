@@ -1,6 +1,6 @@
 import { union } from "es-toolkit";
 import { DAY_MS, type Instant } from "../calendar";
-import { getOwnership, type Records } from "../collections";
+import { getOwnership, OWNER_FIELDS, type Records } from "../collections";
 import { canAccess } from "../permissions";
 import type { Customer } from "../records/customer";
 import type { EditableRecord } from "../records/editable-record";
@@ -17,6 +17,21 @@ export function buildHandoverFields<C extends EditableCollection>(
 ): Pick<EditableRecord, "former_owner_ids" | "handed_over_at"> {
   const { ownerId } = getOwnership(collection, record);
   return { former_owner_ids: union(record.former_owner_ids, [ownerId]), handed_over_at: now };
+}
+
+/** Gives open work to its customer's owner, if the customer was handed over while the change was queued. */
+export function followCustomer<C extends EditableCollection>(
+  collection: C,
+  record: Records[C],
+  { actor, customer, now }: ChangeContext<C>,
+): Records[C] {
+  if (customer === null || canAccess(actor, getOwnership("customers", customer))) return record;
+  return {
+    ...record,
+    ...buildHandoverFields(collection, record, now),
+    [OWNER_FIELDS[collection]]: customer.owner_id,
+    team_id: customer.team_id,
+  };
 }
 
 /** Includes a recent former owner, whose phone may have been offline since before the handover. */

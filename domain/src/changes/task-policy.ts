@@ -4,7 +4,7 @@ import { canAccess, canSupervise } from "../permissions";
 import { TASK_MOVES, taskFieldsSchema, type Task, type TaskFields } from "../records/task";
 import { RefusalError } from "../refusal";
 import type { ChangeContext, ChangePolicy } from "./change";
-import { buildHandoverFields, requireCustomer, requireOwner } from "./ownership";
+import { buildHandoverFields, followCustomer, requireCustomer, requireOwner } from "./ownership";
 
 function buildAssignmentFields(fields: TaskFields, context: ChangeContext<"tasks">): Partial<Task> {
   const { actor, current, now } = context;
@@ -43,7 +43,7 @@ export const taskPolicy: ChangePolicy<"tasks"> = {
     }
     const completedAt =
       fields.status === "done" ? (context.current?.completed_at ?? metadata.updated_at) : null;
-    return {
+    const task = {
       ...metadata,
       ...fields,
       ...buildAssignmentFields(fields, context),
@@ -51,6 +51,7 @@ export const taskPolicy: ChangePolicy<"tasks"> = {
       completed_at: completedAt,
       day: completedAt === null ? null : getDayKey(completedAt, context.timeZone),
     };
+    return context.current === null ? followCustomer("tasks", task, context) : task;
   },
 
   recordsWork({ fields: { status } }, current) {

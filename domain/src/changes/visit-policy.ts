@@ -12,7 +12,7 @@ import {
 } from "../records/visit";
 import { RefusalError } from "../refusal";
 import type { Change, ChangeContext, ChangePolicy } from "./change";
-import { buildHandoverFields, requireCustomer, requireOwner } from "./ownership";
+import { buildHandoverFields, followCustomer, requireCustomer, requireOwner } from "./ownership";
 
 type VisitContext = ChangeContext<"visits">;
 type Progress = Pick<Visit, "status" | "day" | "check_out_at" | "auto_closed">;
@@ -149,7 +149,7 @@ export const visitPolicy: ChangePolicy<"visits"> = {
     }
 
     const { current } = context;
-    return {
+    const visit = {
       ...metadata,
       ...fields,
       ...buildAssignmentFields(fields, context),
@@ -158,6 +158,8 @@ export const visitPolicy: ChangePolicy<"visits"> = {
         fields.customer_id === current?.customer_id ? current.customer_name : requireCustomer(context).name,
       location_missing: fields.check_in_at !== null && fields.check_in_lat === null,
     };
+    const isNewPlan = current === null && visit.status === "planned";
+    return isNewPlan ? followCustomer("visits", visit, context) : visit;
   },
 
   assertDeletable(current, change, actor) {

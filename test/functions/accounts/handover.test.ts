@@ -146,6 +146,20 @@ describe("handOverCustomers", () => {
     expect(await callHandover()).toEqual({ customers: 1, visits: 0, tasks: 1, orders: 1 });
   });
 
+  test("gives the recipient a customer's task that the owner had queued", async () => {
+    const change = buildCreateChange("tasks", {
+      title: "Follow up",
+      due_at: Date.now(),
+      assignee_id: owner.id,
+      customer_id: customer.id,
+    });
+    await callHandover();
+
+    await server.callFunction(owner, "commitChange", change);
+
+    expect(await server.getRecord("tasks", change.record_id)).toMatchObject({ assignee_id: recipient.id });
+  });
+
   test("gives the recipient a draft that the owner had queued", async () => {
     const change = buildCreateChange("orders", {
       customer_id: customer.id,
