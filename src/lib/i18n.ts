@@ -4,7 +4,7 @@ import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { en } from "@/locales/en";
 import { es } from "@/locales/es";
-import { LOCALES, type Locale } from "@domain";
+import { LOCALES, type DecimalSeparator, type Locale } from "@domain";
 
 const DEFAULT_LOCALE: Locale = "en";
 
@@ -19,6 +19,11 @@ export function getDeviceLocale(): Locale {
       .map(({ languageCode }) => parseLocale(languageCode))
       .find(Boolean) ?? DEFAULT_LOCALE
   );
+}
+
+/** Follows the phone's region, not the app's language: Spain writes 12,5 and Mexico 12.5. */
+export function getDeviceDecimalSeparator(): DecimalSeparator {
+  return getLocales()[0].decimalSeparator === "," ? "," : ".";
 }
 
 export const i18n = createInstance();
