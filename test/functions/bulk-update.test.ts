@@ -6,7 +6,7 @@ import { buildCustomer, buildProfile } from "../support/records";
 
 const server = setUpServerWithoutTriggers();
 const rep = buildProfile();
-const customers = range(100, 350).map((index) => buildCustomer(rep, { id: `customer-${index}` }));
+const customers = range(10, 70).map((index) => buildCustomer(rep, { id: `customer-${index}` }));
 
 beforeEach(() => server.insertRecords("customers", customers));
 afterEach(() => jest.restoreAllMocks());
@@ -21,7 +21,7 @@ function moveCustomersSouth() {
 }
 
 // The emulator does not count index entries towards the size limit of a commit.
-test("250 customers are written in three commits", async () => {
+test("60 customers are written in three commits", async () => {
   const commitSpy = jest.spyOn(WriteBatch.prototype, "commit");
 
   await moveCustomersSouth();
@@ -36,6 +36,6 @@ test("a conflict after a page's first commit counts each record once", async () 
     return commit.call(this);
   });
 
-  expect(await moveCustomersSouth()).toBe(250);
+  expect(await moveCustomersSouth()).toBe(60);
   expect(await server.listRecords("customers", ["team_id", "==", "north"])).toEqual([]);
 });

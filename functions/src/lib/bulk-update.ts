@@ -7,9 +7,9 @@ import { decodeRecord, type Collection, type FieldName, type RecordQuery, type R
 const PAGE_SIZE = 500;
 /**
  * A commit is limited to 10 MiB, including the index entries that it adds and removes. A customer has one
- * for each search key in each search index, and a change of team replaces about 30 KB of them.
+ * for each search key in each search index, and a handover to another team replaces about 100 KB of them.
  */
-export const MAX_RECORDS_PER_COMMIT = 100;
+export const MAX_RECORDS_PER_COMMIT = 25;
 
 export interface BulkUpdate<C extends Collection> extends Pick<RecordQuery<C>, "collection" | "filters"> {
   /** The only fields that are fetched, and so the only ones that `buildFields` may read. */
