@@ -9,6 +9,9 @@ import {
 } from "./collections";
 import type { Actor } from "./permissions";
 
+/** Firestore's limit for the "in" operator. */
+export const MAX_IN_VALUE_COUNT = 30;
+
 export type FieldName<C extends Collection> = keyof Records[C] & string;
 type Scalar = string | number | boolean | null;
 type Comparison = "==" | "<" | "<=" | ">" | ">=";

@@ -1,10 +1,16 @@
 import { chunk, compact, uniq } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 import { queryRecords } from "../lib/records";
-import type { Collection, FieldName, Filter, IndexField, RecordQuery, Records } from "@domain";
+import {
+  MAX_IN_VALUE_COUNT,
+  type Collection,
+  type FieldName,
+  type Filter,
+  type IndexField,
+  type RecordQuery,
+  type Records,
+} from "@domain";
 
-/** Firestore's limit for the "in" operator. */
-const MAX_IN_VALUE_COUNT = 30;
 const MAX_RANGE_RECORDS_PER_VALUE = 2;
 
 /**

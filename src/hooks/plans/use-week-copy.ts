@@ -5,6 +5,7 @@ import {
   getScopeFilters,
   getWeekRange,
   isSupervisor,
+  MAX_IN_VALUE_COUNT,
   scheduleWeekCopy,
   type Actor,
   type DayRange,
@@ -21,9 +22,6 @@ import { useWorkingSet } from "../data/use-working-set";
 import { useAssignablePeople } from "../use-people";
 import { usePlanActions } from "./use-plan-actions";
 import { useVisitCalendar } from "./use-visit-calendar";
-
-/** Firestore's limit for the "in" operator. */
-const MAX_IN_VALUE_COUNT = 30;
 
 function buildCustomersQuery(actor: Actor, ids: string[]): RecordQuery<"customers"> {
   return { collection: "customers", filters: [...getScopeFilters("customers", actor), ["id", "in", ids]] };
