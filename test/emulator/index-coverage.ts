@@ -15,7 +15,7 @@ export interface Index {
 }
 
 /** Never sorted or compared by range. Firestore serves equality filters by merging single-field indexes. */
-const EQUALITY_FIELD = /^(id|\w+_id|status|sync_state|role|active|invitation)$/;
+const EQUALITY_FIELD = /^(id|\w+_id|status|sync_state|role|active|invitation|deleted_at)$/;
 
 export function isDeclared(index: Index): boolean {
   const normalizeIndex = ({ collectionGroup, fields }: Index) => [
