@@ -10,6 +10,7 @@ const FIXED_SCOPE_INDEXES = [
   "activityEvents: user_id, at",
   "customers: owner_id, deleted_at, synced_at",
   "customers: code_key, phone_key",
+  "customers: owner_id, deleted_at, phone_key",
   "orders: rep_id, status, decided_at",
   "orders: customer_id, status, submitted_at",
   "orders: status, sync_state, next_attempt_at, decided_at",
