@@ -13,6 +13,12 @@ export interface DayRange {
   to: DayKey;
 }
 
+/** `start` is inclusive and `end` is exclusive. */
+export interface Interval {
+  start: Instant;
+  end: Instant;
+}
+
 export const SECOND_MS = 1_000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -74,8 +80,12 @@ export function listDays({ from, to }: DayRange): DayKey[] {
   return range(countDaysBetween(from, to) + 1).map((index) => addDays(from, index));
 }
 
-export function listMonths(dayRange: DayRange): MonthKey[] {
-  return [...new Set(listDays(dayRange).map(getMonthKey))];
+export function containsDay({ from, to }: DayRange, day: DayKey): boolean {
+  return from <= day && day <= to;
+}
+
+export function getRangeInterval({ from, to }: DayRange, timeZone: string): Interval {
+  return { start: getDayStart(from, timeZone), end: getDayStart(addDays(to, 1), timeZone) };
 }
 
 export function getMonthRange(month: MonthKey): DayRange {

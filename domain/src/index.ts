@@ -39,3 +39,4 @@ export * from "./repricing";
 export * from "./search";
 export * from "./selling";
 export * from "./tasks";
+export * from "./wall-time";

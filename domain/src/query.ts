@@ -53,6 +53,13 @@ export function getScopeFilters<C extends OwnedCollection>(
   return filters;
 }
 
+export function addFilters<C extends Collection>(
+  query: RecordQuery<C>,
+  ...filters: Filter<C>[]
+): RecordQuery<C> {
+  return { ...query, filters: [...query.filters, ...filters] };
+}
+
 function matchesFilter<C extends Collection>(actual: unknown, [, operator, expected]: Filter<C>): boolean {
   if (operator === "==") return actual === expected;
   if (operator === "in") return expected.some((value) => value === actual);
@@ -73,6 +80,15 @@ export function matchesQuery<C extends Collection>(record: Records[C], query: Re
   });
 }
 
+/** Sorts as Firestore does: by the sort field of `query`, then by id. */
+export function sortRecords<C extends Collection>(
+  records: Records[C][],
+  query: RecordQuery<C>,
+): Records[C][] {
+  const [sortField, direction] = query.sort ?? ["id", "asc"];
+  return orderBy(records, [sortField, "id"], [direction]);
+}
+
 /** The newer version of each record by id; null marks a deleted record. */
 export type RecordUpdates<C extends Collection> = ReadonlyMap<string, Records[C] | null>;
 
@@ -88,6 +104,5 @@ export function mergeRecords<C extends Collection>(
   );
   if (unchangedRecords.length === records.length && updatedRecords.length === 0) return records;
 
-  const [sortField, direction] = query.sort ?? ["id", "asc"];
-  return orderBy([...unchangedRecords, ...updatedRecords], [sortField, "id"], [direction]);
+  return sortRecords([...unchangedRecords, ...updatedRecords], query);
 }

@@ -38,3 +38,11 @@ export function combineQueryStates<Data>(
     refetch: () => sources.forEach((source) => source.refetch()),
   };
 }
+
+/** True when `serverList` has never been fetched and cannot be now, and `localList` has items to show instead. */
+export function needsLocalFallback(
+  serverList: QueryState<unknown[]>,
+  localList: QueryState<unknown[]>,
+): boolean {
+  return serverList.status === "offline" && Boolean(localList.data?.length);
+}

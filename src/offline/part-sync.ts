@@ -1,9 +1,9 @@
-import { noop, orderBy, unionBy } from "es-toolkit";
+import { noop, unionBy } from "es-toolkit";
 import { listenWithRetry, type ListenerState } from "./listen-with-retry";
 import { getResultKey, type CachedResult, type RecordCache } from "./record-cache";
 import type { Observer, QueryResult, ReadApi } from "@/api/reads";
 import type { Unsubscribe } from "@/services/types";
-import { SECOND_MS, type Collection, type Instant, type RecordQuery } from "@domain";
+import { SECOND_MS, sortRecords, type Collection, type Instant, type RecordQuery } from "@domain";
 
 /** A write can commit this long after the `synced_at` that it was given. */
 const COMMIT_MARGIN_MS = 5 * SECOND_MS;
@@ -106,10 +106,9 @@ export class PartSync<C extends Collection> {
 
   private storeResult({ records, syncedAt }: QueryResult<C>): void {
     const { cache, getNow, name, query } = this.options;
-    const [sortField, direction] = query.sort ?? ["id", "asc"];
     cache.setResult(getResultKey(name, query.collection), {
       query,
-      records: orderBy(records, [sortField, "id"], [direction]),
+      records: sortRecords(records, query),
       syncedAt: Math.min(syncedAt, getNow() - COMMIT_MARGIN_MS),
     });
   }

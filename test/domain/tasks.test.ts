@@ -3,7 +3,7 @@ import {
   buildTaskFormValues,
   buildTaskListQuery,
   getDefaultDueTime,
-  getTaskDay,
+  getRangeInterval,
   getTimeOfDay,
   groupDueTasks,
   matchesQuery,
@@ -87,7 +87,7 @@ describe("task form", () => {
 });
 
 describe("task lists on a 23-hour day", () => {
-  const today = getTaskDay("2027-03-28", MADRID);
+  const today = getRangeInterval({ from: "2027-03-28", to: "2027-03-28" }, MADRID);
 
   test.each([
     ["open", "2027-03-27T22:59Z", ["overdue"]],

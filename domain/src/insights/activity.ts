@@ -1,13 +1,13 @@
 import { maxBy, sumBy } from "es-toolkit";
-import type { DayRange, Instant } from "../calendar";
+import { containsDay, type DayRange, type Instant } from "../calendar";
 import type { Figures, Totals } from "../records/figures";
 import { VISIT_STATUSES } from "../records/visit";
 
 /** The latest submit, check-in, checkout or finished task; null when `dayRange` has none. */
-export function findLastActivityTime(figures: readonly Figures[], { from, to }: DayRange): Instant | null {
+export function findLastActivityTime(figures: readonly Figures[], dayRange: DayRange): Instant | null {
   const times = figures
     .flatMap(({ days }) => Object.entries(days))
-    .filter(([day]) => from <= day && day <= to)
+    .filter(([day]) => containsDay(dayRange, day))
     .flatMap(([, { last_activity_at }]) => last_activity_at ?? []);
   return maxBy(times, (time) => time) ?? null;
 }

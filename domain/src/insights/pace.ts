@@ -31,11 +31,11 @@ export function getPace(
   if (remainingDayCount === 0) return { status: "missed", difference: remainingAmount };
 
   const expectedAmount = Math.round((target.amount * (days.length - remainingDayCount)) / days.length);
-  const outlook = {
+  const paceFields = {
     difference: Math.abs(approvedAmount - expectedAmount),
     requiredPerDay: Math.ceil(remainingAmount / remainingDayCount),
     remainingDayCount,
   };
-  if (approvedAmount === expectedAmount) return { status: "even", ...outlook };
-  return { status: approvedAmount > expectedAmount ? "ahead" : "behind", ...outlook };
+  if (approvedAmount === expectedAmount) return { status: "even", ...paceFields };
+  return { status: approvedAmount > expectedAmount ? "ahead" : "behind", ...paceFields };
 }

@@ -1,9 +1,8 @@
 import { MINUTE_MS, type Instant } from "../calendar";
 import type { RecordQuery } from "../query";
-import type { Order, OrderStatus } from "../records/order";
+import { APPROVED_ORDER_STATUSES, type Order } from "../records/order";
 
 const RETRY_DELAY_MINUTES = [1, 5, 30];
-const PUSHED_STATUSES: readonly OrderStatus[] = ["approved", "delivered"];
 
 /**
  * "held" orders were approved while no address was configured, and "failed" ones have no automatic retry
@@ -22,7 +21,7 @@ export function getRetryTime(attempt: number, attemptedAt: Instant): Instant | n
 
 /** Null for an order that has not been approved. */
 export function getSyncPhase(order: Order): SyncPhase | null {
-  if (!PUSHED_STATUSES.includes(order.status)) return null;
+  if (!APPROVED_ORDER_STATUSES.includes(order.status)) return null;
   if (order.sync_state === "synced") return "synced";
 
   const hasFailed = order.sync_state === "failed";
@@ -39,7 +38,7 @@ function buildBlockedOrdersQuery(syncStates: Order["sync_state"][]): RecordQuery
   return {
     collection: "orders",
     filters: [
-      ["status", "in", PUSHED_STATUSES],
+      ["status", "in", APPROVED_ORDER_STATUSES],
       ["sync_state", "in", syncStates],
       ["next_attempt_at", "==", null],
     ],

@@ -1,6 +1,6 @@
 import type { Instant } from "../calendar";
 import type { Actor } from "../permissions";
-import type { RecordQuery } from "../query";
+import { addFilters, type RecordQuery } from "../query";
 import { COMPANY_CHANNEL, type Message } from "../records/message";
 
 /** Badges show "99+" from here on, and a count with this limit is billed as one read. */
@@ -23,8 +23,7 @@ export function buildChannelQuery(channelId: string, limit: number): RecordQuery
 }
 
 export function buildUnreadQuery(channelId: string, readMark: Instant): RecordQuery<"messages"> {
-  const query = buildChannelQuery(channelId, MAX_UNREAD_COUNT);
-  return { ...query, filters: [...query.filters, ["sent_at", ">", readMark]] };
+  return addFilters(buildChannelQuery(channelId, MAX_UNREAD_COUNT), ["sent_at", ">", readMark]);
 }
 
 /** The sender of the last message has read the channel, even if that was on another phone. */

@@ -1,7 +1,7 @@
 import { mapValues, sumBy } from "es-toolkit";
-import type { DayKey, DayRange, Instant, MonthKey } from "../calendar";
+import { containsDay, type DayKey, type DayRange, type Instant, type MonthKey } from "../calendar";
 import type { Cents } from "../money";
-import type { Order } from "./order";
+import { APPROVED_ORDER_STATUSES, type Order } from "./order";
 import type { Task } from "./task";
 import { getVisitDuration, isDistantCheckIn, type Visit } from "./visit";
 
@@ -56,7 +56,7 @@ export function getFiguresId(repId: string, teamId: string | null, month: MonthK
 
 export function countTotals({ orders, visits, tasks }: CountedRecords): Totals {
   const awaitingOrders = orders.filter(({ status }) => status === "submitted");
-  const approvedOrders = orders.filter(({ status }) => status === "approved" || status === "delivered");
+  const approvedOrders = orders.filter(({ status }) => APPROVED_ORDER_STATUSES.includes(status));
   const rejectedOrders = orders.filter(({ status }) => status === "rejected");
   const completedVisits = visits.filter(({ status }) => status === "completed");
   const timedVisits = completedVisits.filter((visit) => !visit.auto_closed);
@@ -86,9 +86,9 @@ export function sumTotals(parts: readonly Partial<Totals>[]): Totals {
   return mapValues(ZERO_TOTALS, (_, measure) => sumBy(parts, (part) => part[measure] ?? 0));
 }
 
-export function sumFigures(figures: readonly Figures[], { from, to }: DayRange): Totals {
+export function sumFigures(figures: readonly Figures[], dayRange: DayRange): Totals {
   const dayEntries = figures.flatMap(({ days }) => Object.entries(days));
-  return sumTotals(dayEntries.filter(([day]) => from <= day && day <= to).map(([, { totals }]) => totals));
+  return sumTotals(dayEntries.filter(([day]) => containsDay(dayRange, day)).map(([, { totals }]) => totals));
 }
 
 /** Submitted, approved and delivered orders. */

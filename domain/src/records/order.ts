@@ -1,3 +1,4 @@
+import { without } from "es-toolkit";
 import { z } from "zod";
 import { getDayKey, getMonthKey, type DayKey, type Instant } from "../calendar";
 import { idSchema } from "../fields";
@@ -10,7 +11,9 @@ import { productFieldsSchema } from "./product";
 export const ORDER_STATUSES = ["draft", "submitted", "approved", "rejected", "delivered"] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+export const NON_DRAFT_ORDER_STATUSES: readonly OrderStatus[] = without(ORDER_STATUSES, "draft");
 export const BOOKED_ORDER_STATUSES: readonly OrderStatus[] = ["submitted", "approved", "delivered"];
+export const APPROVED_ORDER_STATUSES: readonly OrderStatus[] = ["approved", "delivered"];
 
 export const ORDER_MOVES: Record<OrderStatus, readonly OrderStatus[]> = {
   draft: ["submitted"],

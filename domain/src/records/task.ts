@@ -15,6 +15,14 @@ export const TASK_MOVES: Record<TaskStatus, readonly TaskStatus[]> = {
   cancelled: [],
 };
 
+/** The consecutive `TASK_MOVES` that complete a task from each status. */
+export const TASK_COMPLETION_MOVES: Record<TaskStatus, readonly TaskStatus[]> = {
+  open: ["in_progress", "done"],
+  in_progress: ["done"],
+  done: [],
+  cancelled: [],
+};
+
 export const taskFieldsSchema = z.object({
   title: nameSchema,
   notes: notesSchema,
@@ -32,6 +40,10 @@ export interface Task extends TaskFields, EditableRecord {
   day: DayKey | null;
 }
 
+export function isTaskFinished({ status }: Task): boolean {
+  return !UNFINISHED_TASK_STATUSES.includes(status);
+}
+
 export function isTaskOverdue(task: Task, now: Instant): boolean {
-  return task.due_at < now && UNFINISHED_TASK_STATUSES.includes(task.status);
+  return task.due_at < now && !isTaskFinished(task);
 }

@@ -6,7 +6,7 @@ import type { VisitFlag } from "../planning/check-in";
 import type { ActivityKind } from "../records/activity-event";
 import type { OrderStatus } from "../records/order";
 import type { VisitOutcome, VisitStatus } from "../records/visit";
-import { getWallTime } from "../tasks/wall-time";
+import { getWallTime } from "../wall-time";
 
 type ValueKey =
   | `orders.statuses.${OrderStatus}`

@@ -2,13 +2,11 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
-  getDayStart,
   getMonthKey,
   getMonthRange,
   getWeekRange,
   type DayKey,
   type DayRange,
-  type Instant,
 } from "../calendar";
 import { LIMITS } from "../limits";
 
@@ -49,9 +47,4 @@ export function isReportableRange(dayRange: DayRange): boolean {
 export function isWholeMonth({ from, to }: DayRange): boolean {
   const monthRange = getMonthRange(getMonthKey(from));
   return from === monthRange.from && to === monthRange.to;
-}
-
-/** `start` is inclusive and `end` is exclusive. */
-export function getRangeInterval({ from, to }: DayRange, timeZone: string): { start: Instant; end: Instant } {
-  return { start: getDayStart(from, timeZone), end: getDayStart(addDays(to, 1), timeZone) };
 }

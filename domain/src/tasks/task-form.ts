@@ -3,7 +3,7 @@ import { z } from "zod";
 import { MINUTE_MS, type Instant } from "../calendar";
 import { dayKeySchema } from "../fields";
 import { taskFieldsSchema, type TaskFields } from "../records/task";
-import { getWallTime, resolveWallTime } from "./wall-time";
+import { getWallTime, resolveWallTime } from "../wall-time";
 
 const MAX_DEFAULT_LEAD_TIME_MS = 90 * MINUTE_MS;
 

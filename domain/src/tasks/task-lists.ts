@@ -1,23 +1,9 @@
-import { addDays, getDayStart, type DayKey, type Instant } from "../calendar";
+import type { Interval } from "../calendar";
 import type { Filter, RecordQuery } from "../query";
 import { UNFINISHED_TASK_STATUSES, type Task } from "../records/task";
 
 export const TASK_LISTS = ["today", "upcoming", "done", "overdue"] as const;
 export type TaskListName = (typeof TASK_LISTS)[number];
-
-/** `start` is inclusive and `end` is exclusive. */
-export interface TaskDay {
-  start: Instant;
-  end: Instant;
-}
-
-export function getTaskDay(day: DayKey, timeZone: string): TaskDay {
-  return { start: getDayStart(day, timeZone), end: getDayStart(addDays(day, 1), timeZone) };
-}
-
-export function isTaskFinished({ status }: Task): boolean {
-  return !UNFINISHED_TASK_STATUSES.includes(status);
-}
 
 /**
  * The query is constant for a whole day, so its listener never restarts as the clock advances. For "overdue"
@@ -26,7 +12,7 @@ export function isTaskFinished({ status }: Task): boolean {
 export function buildTaskListQuery(
   listName: TaskListName,
   scopeFilters: Filter<"tasks">[],
-  today: TaskDay,
+  today: Interval,
 ): RecordQuery<"tasks"> {
   if (listName === "done") {
     return {
@@ -56,7 +42,7 @@ export interface DueTasks {
   dueEarlier: Task[];
 }
 
-export function groupDueTasks(unfinishedTasks: Task[], today: TaskDay): DueTasks {
+export function groupDueTasks(unfinishedTasks: Task[], today: Interval): DueTasks {
   return {
     dueToday: unfinishedTasks.filter(({ due_at }) => today.start <= due_at && due_at < today.end),
     dueEarlier: unfinishedTasks.filter(({ due_at }) => due_at < today.start),

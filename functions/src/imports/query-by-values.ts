@@ -2,10 +2,10 @@ import { chunk, compact, uniq } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 import { queryRecords } from "../lib/records";
 import {
+  addFilters,
   MAX_IN_VALUE_COUNT,
   type Collection,
   type FieldName,
-  type Filter,
   type IndexField,
   type RecordQuery,
   type Records,
@@ -28,14 +28,13 @@ export async function queryByValues<C extends Collection>(
   const highestValue = sortedValues.at(-1);
   if (lowestValue === undefined || highestValue === undefined) return [];
 
-  const narrowQuery = (...filters: Filter<C>[]) => ({ ...query, filters: [...query.filters, ...filters] });
   const limit = sortedValues.length * MAX_RANGE_RECORDS_PER_VALUE;
-  const rangeQuery = narrowQuery([field, ">=", lowestValue], [field, "<=", highestValue]);
+  const rangeQuery = addFilters(query, [field, ">=", lowestValue], [field, "<=", highestValue]);
   const recordsInRange = await queryRecords(database, { ...rangeQuery, limit });
   if (recordsInRange.length < limit) return recordsInRange;
 
   const valueQueries = chunk(sortedValues, MAX_IN_VALUE_COUNT).map((group) =>
-    narrowQuery([field, "in", group]),
+    addFilters(query, [field, "in", group]),
   );
   const results = await Promise.all(valueQueries.map((valueQuery) => queryRecords(database, valueQuery)));
   return results.flat();

@@ -1,12 +1,10 @@
 import { chunk } from "es-toolkit";
-import { canSupervise, getScopeFilters } from "@domain";
+import { canSupervise, getScopeFilters, MAX_IN_VALUE_COUNT } from "@domain";
 import { useActor } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useFetchedData } from "@/hooks/data/use-fetched-data";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
 import type { QueryState } from "@/lib/query-state";
-
-const MAX_IN_FILTER_LENGTH = 30;
 
 export interface InactiveOwner {
   id: string;
@@ -42,6 +40,6 @@ export function useInactiveOwners(): QueryState<InactiveOwner[]> {
   }
 
   return useFetchedData(["inactiveOwners", inactiveIds], async () =>
-    (await Promise.all(chunk(inactiveIds, MAX_IN_FILTER_LENGTH).map(findOwners))).flat(),
+    (await Promise.all(chunk(inactiveIds, MAX_IN_VALUE_COUNT).map(findOwners))).flat(),
   );
 }

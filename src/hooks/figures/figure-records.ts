@@ -1,17 +1,15 @@
 import { z } from "zod";
 import {
-  addDays,
+  addFilters,
+  APPROVED_ORDER_STATUSES,
   BOOKED_ORDER_STATUSES,
   dayKeySchema,
-  getDayStart,
-  getScopeFilters,
   idSchema,
   type Actor,
-  type Filter,
-  type OrderStatus,
   type RecordQuery,
 } from "@domain";
 import { PAGE_SIZE } from "../data/use-records";
+import { buildOrdersQuery, buildVisitsQuery } from "../reports/queries";
 
 /** The route params that name the records behind a figure. */
 export const figureParamsSchema = z.object({
@@ -26,32 +24,17 @@ export const figureParamsSchema = z.object({
 });
 export type FigureParams = z.infer<typeof figureParamsSchema>;
 
-const APPROVED_ORDER_STATUSES: readonly OrderStatus[] = ["approved", "delivered"];
-
 export function buildFigureOrdersQuery(
   actor: Actor,
   params: FigureParams,
   timeZone: string,
 ): RecordQuery<"orders"> {
-  return {
-    collection: "orders",
-    filters: [
-      ...getScopeFilters("orders", actor, params),
-      ["status", "in", params.measure === "approved" ? APPROVED_ORDER_STATUSES : BOOKED_ORDER_STATUSES],
-      ["submitted_at", ">=", getDayStart(params.from, timeZone)],
-      ["submitted_at", "<", getDayStart(addDays(params.to, 1), timeZone)],
-    ],
-    sort: ["submitted_at", "desc"],
-    limit: PAGE_SIZE,
-  };
+  const statuses = params.measure === "approved" ? APPROVED_ORDER_STATUSES : BOOKED_ORDER_STATUSES;
+  return { ...buildOrdersQuery({ actor, filter: params, timeZone }, statuses), limit: PAGE_SIZE };
 }
 
 export function buildFigureVisitsQuery(actor: Actor, params: FigureParams): RecordQuery<"visits"> {
-  const filters: Filter<"visits">[] = [
-    ...getScopeFilters("visits", actor, params),
-    ["day", ">=", params.from],
-    ["day", "<=", params.to],
-  ];
-  if (params.outcome) filters.push(["status", "==", "completed"], ["outcome", "==", params.outcome]);
-  return { collection: "visits", filters, sort: ["day", "desc"], limit: PAGE_SIZE };
+  const query = { ...buildVisitsQuery({ actor, filter: params }), limit: PAGE_SIZE };
+  if (!params.outcome) return query;
+  return addFilters(query, ["status", "==", "completed"], ["outcome", "==", params.outcome]);
 }

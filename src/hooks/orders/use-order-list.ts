@@ -1,7 +1,7 @@
 import { PAGE_SIZE, useRecords } from "../data/use-records";
 import { useWorkingSet } from "../data/use-working-set";
 import { useActor } from "@/contexts/account-context";
-import { mapQueryState, type QueryState } from "@/lib/query-state";
+import { mapQueryState, needsLocalFallback, type QueryState } from "@/lib/query-state";
 import {
   getScopeFilters,
   matchesQuery,
@@ -33,7 +33,7 @@ function buildOrderQuery(
 interface OrderList {
   orders: QueryState<Order[]>;
   query: RecordQuery<"orders">;
-  /** True when the list has never been fetched and cannot be now, so that it holds the user's drafts only. */
+  /** True for the offline fallback, which holds the user's drafts only. */
   isDraftsOnly: boolean;
 }
 
@@ -46,7 +46,7 @@ export function useOrderList(criteria: OrderCriteria): OrderList {
     orders.filter((order) => matchesQuery(order, query)),
   );
 
-  const isDraftsOnly = !isInWorkingSet && serverOrders.status === "offline" && Boolean(drafts.data?.length);
+  const isDraftsOnly = !isInWorkingSet && needsLocalFallback(serverOrders, drafts);
   const orders = isInWorkingSet || isDraftsOnly ? drafts : serverOrders;
   return { orders, query, isDraftsOnly };
 }

@@ -1,5 +1,6 @@
 import {
   addDays,
+  containsDay,
   getScopeFilters,
   getWeekRange,
   mergeRecords,
@@ -15,10 +16,6 @@ import { PLAN_HORIZON_DAYS } from "@/offline/working-set-parts";
 import { usePendingUpdates } from "../data/use-outbox";
 import { useRecords } from "../data/use-records";
 import { useWorkingSet } from "../data/use-working-set";
-
-function containsDay({ from, to }: DayRange, day: DayKey): boolean {
-  return from <= day && day <= to;
-}
 
 /**
  * Loads the visits of `range` for one person, or for everyone in the user's scope when `repId` is undefined.

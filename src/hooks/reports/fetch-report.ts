@@ -1,5 +1,6 @@
 import { chunk, countBy } from "es-toolkit";
 import {
+  addFilters,
   buildReport,
   getMonthKey,
   isWholeMonth,
@@ -29,10 +30,7 @@ async function countByAssignee(
 ): Promise<Record<string, number>> {
   const counts: Record<string, number> = {};
   async function countTasks({ id }: Profile): Promise<void> {
-    const count = await reader.countRecords({
-      ...query,
-      filters: [...query.filters, ["assignee_id", "==", id]],
-    });
+    const count = await reader.countRecords(addFilters(query, ["assignee_id", "==", id]));
     if (count > 0) counts[id] = count;
   }
   for (const batch of chunk(people, CONCURRENT_REQUEST_COUNT)) await Promise.all(batch.map(countTasks));

@@ -1,10 +1,10 @@
-import { without } from "es-toolkit";
 import {
   ACTIVITY_KINDS,
+  addFilters,
   getRangeInterval,
   getScopeFilters,
   MAX_CHECK_IN_DISTANCE_METERS,
-  ORDER_STATUSES,
+  NON_DRAFT_ORDER_STATUSES,
   UNFINISHED_TASK_STATUSES,
   type ActivityKind,
   type Actor,
@@ -28,13 +28,16 @@ const FLAG_FILTERS: Record<ReportFlag, Filter<"visits">> = {
   missed: ["status", "==", "missed"],
 };
 
-export function buildOrdersQuery({ actor, filter, timeZone }: ReportRequest): RecordQuery<"orders"> {
+export function buildOrdersQuery(
+  { actor, filter, timeZone }: ReportRequest,
+  statuses = NON_DRAFT_ORDER_STATUSES,
+): RecordQuery<"orders"> {
   const { start, end } = getRangeInterval(filter, timeZone);
   return {
     collection: "orders",
     filters: [
       ...getScopeFilters("orders", actor, filter),
-      ["status", "in", without(ORDER_STATUSES, "draft")],
+      ["status", "in", statuses],
       ["submitted_at", ">=", start],
       ["submitted_at", "<", end],
     ],
@@ -42,7 +45,7 @@ export function buildOrdersQuery({ actor, filter, timeZone }: ReportRequest): Re
   };
 }
 
-export function buildVisitsQuery({ actor, filter }: ReportRequest): RecordQuery<"visits"> {
+export function buildVisitsQuery({ actor, filter }: Omit<ReportRequest, "timeZone">): RecordQuery<"visits"> {
   return {
     collection: "visits",
     filters: [
@@ -56,8 +59,7 @@ export function buildVisitsQuery({ actor, filter }: ReportRequest): RecordQuery<
 
 /** A query cannot subtract the fix's accuracy, so filter the result for "distant" with `isDistantCheckIn`. */
 export function buildFlaggedVisitsQuery(request: ReportRequest, flag: ReportFlag): RecordQuery<"visits"> {
-  const query = buildVisitsQuery(request);
-  return { ...query, filters: [...query.filters, FLAG_FILTERS[flag]] };
+  return addFilters(buildVisitsQuery(request), FLAG_FILTERS[flag]);
 }
 
 export function buildActivityQuery(

@@ -8,7 +8,7 @@ import {
 } from "@domain";
 
 export interface TargetScope extends Scope {
-  /** From 1 to 30 ids. */
+  /** From 1 to `MAX_IN_VALUE_COUNT` ids. */
   repIds?: string[];
 }
 

@@ -5,37 +5,37 @@ import { PAGE_SIZE, useRecords } from "../data/use-records";
 import { useWorkingSet } from "../data/use-working-set";
 import { useActor, useCompany } from "@/contexts/account-context";
 import { useNow, useToday } from "@/contexts/time-context";
-import { mapQueryState, type QueryState } from "@/lib/query-state";
+import { mapQueryState, needsLocalFallback, type QueryState } from "@/lib/query-state";
 import {
   buildTaskListQuery,
+  getRangeInterval,
   getScopeFilters,
-  getTaskDay,
   groupDueTasks,
   isTaskOverdue,
   matchesQuery,
   mergeRecords,
   type DueTasks,
+  type Interval,
   type Task,
-  type TaskDay,
   type TaskListName,
 } from "@domain";
 
-function useTaskDay(): TaskDay {
+function useTodayInterval(): Interval {
   const today = useToday();
   const timeZone = useCompany().time_zone;
-  return useMemo(() => getTaskDay(today, timeZone), [today, timeZone]);
+  return useMemo(() => getRangeInterval({ from: today, to: today }, timeZone), [today, timeZone]);
 }
 
 /** The user's own unfinished tasks that are due by the end of today. */
 export function useDueTasks(): QueryState<DueTasks> {
-  const today = useTaskDay();
+  const today = useTodayInterval();
   return mapQueryState(useWorkingSet("unfinishedTasks"), (tasks) => groupDueTasks(tasks, today));
 }
 
 interface TaskList {
   tasks: QueryState<Task[]>;
   totalCount?: number;
-  /** True when the list has never been fetched and cannot be now, so that it holds only own and unsent tasks. */
+  /** True for the offline fallback, which holds only own and unsent tasks. */
   isLocalOnly: boolean;
 }
 
@@ -43,7 +43,7 @@ interface TaskList {
 export function useTaskList(listName: TaskListName, assigneeId: string | undefined): TaskList {
   const actor = useActor();
   const now = useNow();
-  const today = useTaskDay();
+  const today = useTodayInterval();
   const scopeFilters = getScopeFilters("tasks", actor, { ownerId: assigneeId });
   const query = { ...buildTaskListQuery(listName, scopeFilters, today), limit: PAGE_SIZE };
   const isInWorkingSet = assigneeId === actor.id && listName !== "done";
@@ -56,7 +56,7 @@ export function useTaskList(listName: TaskListName, assigneeId: string | undefin
     return mergeRecords(matchingTasks, pendingUpdates, query);
   });
 
-  const isLocalOnly = !isInWorkingSet && serverTasks.status === "offline" && Boolean(localTasks.data?.length);
+  const isLocalOnly = !isInWorkingSet && needsLocalFallback(serverTasks, localTasks);
   const tasks = isInWorkingSet || isLocalOnly ? localTasks : serverTasks;
   if (listName !== "overdue") return { tasks, totalCount, isLocalOnly };
 

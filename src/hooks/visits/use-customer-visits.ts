@@ -1,7 +1,7 @@
 import { orderBy } from "es-toolkit";
 import { getScopeFilters, type Visit } from "@domain";
 import { useActor } from "@/contexts/account-context";
-import { mapQueryState, type QueryState } from "@/lib/query-state";
+import { mapQueryState, needsLocalFallback, type QueryState } from "@/lib/query-state";
 import { useRecords } from "../data/use-records";
 import { useWorkingSet } from "../data/use-working-set";
 
@@ -10,7 +10,7 @@ const FIRST_PAGE_SIZE = 5;
 interface CustomerVisits {
   /** The latest first. */
   visits: QueryState<Visit[]>;
-  /** True when the history has never been fetched and cannot be now, so that the list starts today. */
+  /** True for the offline fallback, which starts today. */
   isUpcomingOnly: boolean;
 }
 
@@ -25,7 +25,7 @@ export function useCustomerVisits(customerId: string): CustomerVisits {
     visits.filter(({ customer_id }) => customer_id === customerId),
   );
 
-  const isUpcomingOnly = serverVisits.status === "offline" && Boolean(upcomingVisits.data?.length);
+  const isUpcomingOnly = needsLocalFallback(serverVisits, upcomingVisits);
   const visits = mapQueryState(isUpcomingOnly ? upcomingVisits : serverVisits, (records) =>
     orderBy(records, ["day", ({ check_in_at }) => check_in_at ?? Infinity], ["desc"]),
   );

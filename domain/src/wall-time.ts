@@ -1,5 +1,5 @@
 import { memoize } from "es-toolkit";
-import { DAY_MS, getDayKey, type DayKey, type Instant } from "../calendar";
+import { DAY_MS, getDayKey, type DayKey, type Instant } from "./calendar";
 
 /** A date and a time of day with no time zone. */
 export interface WallTime {
