@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWorkingSet } from "./data/use-working-set";
 import { useActor } from "@/contexts/account-context";
-import { canAccess, foldText, type Profile, type Team } from "@domain";
+import { canAccess, foldText, type Profile } from "@domain";
 
 /** Returns a lookup of display names. Names are never copied onto records, so anonymizing reaches every screen. */
 export function usePersonName(): (userId: string) => string {
@@ -34,16 +34,4 @@ export function useAssignablePeople(): Profile[] {
 /** `useAssignablePeople` as picker options. */
 export function usePersonOptions(): { value: string; label: string }[] {
   return useAssignablePeople().map(({ id, full_name }) => ({ value: id, label: full_name }));
-}
-
-export function useTeams(): Team[] {
-  const teams = useWorkingSet("teams").data;
-  return useMemo(() => sortBy(teams ?? [], [({ name }) => foldText(name)]), [teams]);
-}
-
-export function useTeamName(): (teamId: string | null) => string {
-  const { t } = useTranslation();
-  const teams = useTeams();
-  return (teamId) =>
-    teamId === null ? t("common.noTeam") : (teams.find(({ id }) => id === teamId)?.name ?? t("common.team"));
 }

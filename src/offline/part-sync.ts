@@ -33,7 +33,7 @@ export class PartSync<C extends Collection> {
     this.options = options;
     this.serverQuery = { collection: options.query.collection, filters: options.query.filters };
     this.needsFullFetch = this.getCachedResult() === undefined;
-    this.listen();
+    this.startListener();
   }
 
   stop(): void {
@@ -52,11 +52,11 @@ export class PartSync<C extends Collection> {
       // The server may have counted before the records that joined during the request.
       if (countCachedRecords() > initialCount) return this.verifyCount();
       this.needsFullFetch = true;
-      this.listen();
+      this.startListener();
     }, noop);
   }
 
-  private listen(): void {
+  private startListener(): void {
     const { backend, isIncremental, onStateChange, onUnexpectedError } = this.options;
     this.stop();
     this.unsubscribe = listenWithRetry<QueryResult<C>>({

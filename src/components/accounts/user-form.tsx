@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconShieldLock from "@tabler/icons-react-native/IconShieldLock";
 import IconUser from "@tabler/icons-react-native/IconUser";
@@ -18,8 +17,9 @@ import { Notice } from "@/components/ui/notice";
 import { useActor } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { useDisclosure } from "@/hooks/use-disclosure";
-import { useTeams } from "@/hooks/use-people";
+import { useTeamOptions } from "@/hooks/use-teams";
 import { showToast } from "@/lib/toast";
 import { TeamNameDialog } from "./team-name-dialog";
 
@@ -31,11 +31,11 @@ interface UserFormProps {
 
 export function UserForm({ userId, initialValues }: UserFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const actor = useActor();
   const { callFunction } = useWorkspace();
   const profiles = useWorkingSet("profiles").data;
-  const teamOptions = useTeams().map(({ id, name }) => ({ value: id, label: name }));
+  const teamOptions = useTeamOptions();
   const teamDialog = useDisclosure();
   const form = useForm({ resolver: zodResolver(newUserSchema), defaultValues: initialValues });
   const { control } = form;
@@ -49,14 +49,14 @@ export function UserForm({ userId, initialValues }: UserFormProps): ReactElement
       return form.setError("email", { message: "refusals.email_taken" }, { shouldFocus: true });
     }
     const { invitation } = await callFunction("inviteUser", user);
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     if (invitation === "unsent") showToast(t("accounts.invitations.createdUnsent"), "warning");
     else showToast(t("accounts.invitations.sent", { count: 1 }));
   }
 
   async function updateUser(user_id: string, { full_name, role, team_id }: NewUser): Promise<void> {
     await callFunction("updateUser", { user_id, full_name, role, team_id }, BULK_REQUEST_TIMEOUT_MS);
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showToast(t("common.saved"));
   }
 

@@ -6,7 +6,8 @@ import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
 import { ListRow } from "@/components/ui/list-row";
 import type { Tone } from "@/constants/colors";
-import { usePersonName, useTeamName } from "@/hooks/use-people";
+import { usePersonName } from "@/hooks/use-people";
+import { useTeamName } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
 
 const STATUS_TONES: Record<UserStatus, Tone> = {

@@ -20,7 +20,7 @@ import { useTeamMembers } from "@/hooks/accounts/use-team-members";
 import { useUnsentInvitationCount } from "@/hooks/accounts/use-unsent-invitation-count";
 import { useRecords } from "@/hooks/data/use-records";
 import { useBlockedOrderCounts } from "@/hooks/integration/use-blocked-order-counts";
-import { useTeams } from "@/hooks/use-people";
+import { useTeams } from "@/hooks/use-teams";
 
 function useUnmanagedTeamCount(): number {
   const getTeamMembers = useTeamMembers();

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import IconBuilding from "@tabler/icons-react-native/IconBuilding";
 import IconLock from "@tabler/icons-react-native/IconLock";
 import { omit } from "es-toolkit";
@@ -15,20 +14,21 @@ import { DetailField } from "@/components/ui/detail-field";
 import { Text } from "@/components/ui/text";
 import { useCompany } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { showToast } from "@/lib/toast";
 
 const LOCKABLE_FIELDS = ["currency", "time_zone"] as const;
 
 export function CompanyForm({ options }: { options: CompanyOptions }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const company = useCompany();
   const { callFunction } = useWorkspace();
   const form = useForm({ resolver: zodResolver(companyFieldsSchema), defaultValues: omit(company, ["id"]) });
 
   async function saveCompany(fields: CompanyFields): Promise<void> {
     await callFunction("updateCompany", fields);
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showToast(t("common.saved"));
   }
 

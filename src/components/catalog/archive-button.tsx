@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import IconArchive from "@tabler/icons-react-native/IconArchive";
 import IconRestore from "@tabler/icons-react-native/IconRestore";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { useWorkspace } from "@/contexts/workspace-context";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
 import type { Product } from "@domain";
@@ -12,12 +12,12 @@ import type { Product } from "@domain";
 /** Archives an active product, or restores an archived one, and closes the screen. */
 export function ArchiveButton({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { callFunction } = useWorkspace();
 
   async function setActive(active: boolean): Promise<void> {
     await callFunction("setProductActive", { product_id: product.id, active });
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showToast(t(active ? "catalog.wasRestored" : "catalog.wasArchived"));
   }
 

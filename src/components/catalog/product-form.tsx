@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import IconPackage from "@tabler/icons-react-native/IconPackage";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -12,6 +11,7 @@ import { Notice } from "@/components/ui/notice";
 import { useCompany } from "@/contexts/account-context";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { showToast } from "@/lib/toast";
 import {
   formatDecimalAmount,
@@ -26,7 +26,7 @@ const formSchema = productFieldsSchema.extend({ unit_price: typedAmountSchema })
 
 export function ProductForm({ product }: { product: Product | null }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { currency } = useCompany();
   const { generateId } = useServices();
   const { callFunction } = useWorkspace();
@@ -42,7 +42,7 @@ export function ProductForm({ product }: { product: Product | null }): ReactElem
   async function saveProduct(fields: ProductFields): Promise<void> {
     try {
       await callFunction("saveProduct", { ...fields, product_id: productId });
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
       showToast(t("common.saved"));
     } catch (error) {
       if (!(error instanceof RefusalError && error.reason === "sku_taken")) throw error;

@@ -11,6 +11,7 @@ import { ActionMenu } from "@/components/ui/action-menu";
 import { IconButton } from "@/components/ui/icon-button";
 import { useActor } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
@@ -19,6 +20,7 @@ import { isSupervisor, type Customer } from "@domain";
 export function CustomerMenu({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const actor = useActor();
   const { cache, callFunction, sender } = useWorkspace();
   const codeDialog = useDisclosure();
@@ -35,7 +37,7 @@ export function CustomerMenu({ customer }: { customer: Customer }): ReactElement
 
     await sender.flushRecord(id);
     await callFunction("deleteCustomer", { customer_id: id });
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     cache.storeRecord("customers", id, null);
     showToast(t("customers.deleted"));
   }

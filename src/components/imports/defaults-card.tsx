@@ -6,7 +6,8 @@ import { ChoiceField } from "@/components/forms/choice-field";
 import { TextField } from "@/components/forms/text-field";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { usePersonOptions, useTeams } from "@/hooks/use-people";
+import { usePersonOptions } from "@/hooks/use-people";
+import { useTeamOptions } from "@/hooks/use-teams";
 import { CUSTOMER_TYPES, ROLES, type ImportField, type ImportKind } from "@domain";
 
 const DEFAULTABLE_FIELDS = {
@@ -25,7 +26,7 @@ interface DefaultsCardProps {
 export function DefaultsCard({ kind, control, hasMissingValues }: DefaultsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const ownerOptions = usePersonOptions();
-  const teamOptions = useTeams().map(({ id, name }) => ({ value: id, label: name }));
+  const teamOptions = useTeamOptions();
   const typeOptions = CUSTOMER_TYPES.map((value) => ({ value, label: t(`customers.types.${value}`) }));
   const roleOptions = ROLES.map((value) => ({ value, label: t(`roles.${value}`) }));
   const choices = {

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
-import { usePersonName, useTeamName } from "@/hooks/use-people";
+import { usePersonName } from "@/hooks/use-people";
+import { useTeamName } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
 import { describeImportProblem } from "@/lib/import-problem";
 import {

@@ -16,7 +16,8 @@ import type { Tone } from "@/constants/colors";
 import { useActor } from "@/contexts/account-context";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useOpenRecord } from "@/hooks/use-open-record";
-import { usePersonName, useTeamName } from "@/hooks/use-people";
+import { usePersonName } from "@/hooks/use-people";
+import { useTeamName } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
 
 /** An event's kind, with "order_decision" split by its decision. */

@@ -8,7 +8,8 @@ import type { Option } from "@/components/ui/option";
 import { Select } from "@/components/ui/select";
 import { useActor } from "@/contexts/account-context";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
-import { usePersonName, useTeams } from "@/hooks/use-people";
+import { usePersonName } from "@/hooks/use-people";
+import { useTeamOptions } from "@/hooks/use-teams";
 
 const UNFILTERED = "";
 
@@ -42,7 +43,7 @@ function useRepOptions(scope: Scope, report: Report | undefined): Option[] {
 export function ScopeControls({ scope, report, onChange }: ScopeControlsProps): ReactElement {
   const { t } = useTranslation();
   const { role } = useActor();
-  const teamOptions = useTeams().map(({ id, name }) => ({ value: id, label: name }));
+  const teamOptions = useTeamOptions();
   const repOptions = useRepOptions(scope, report);
   return (
     <View className="flex-row gap-2">

@@ -26,7 +26,7 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import type { EditableTargets } from "@/hooks/targets/use-editable-targets";
 import { useTargets } from "@/hooks/targets/use-targets";
 import { confirmDiscard } from "@/hooks/use-discard-guard";
-import { useTeamName } from "@/hooks/use-people";
+import { useTeamName } from "@/hooks/use-teams";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
 import { TargetsSummary, TeamTargetsCard } from "./target-fields";

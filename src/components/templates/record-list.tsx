@@ -8,8 +8,8 @@ import { ScrollContent } from "./scroll-content";
 import { Button } from "@/components/ui/button";
 import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
 import { RowSelectionContext, type RowSelection } from "@/components/ui/list-row";
+import { SectionHeading } from "@/components/ui/section-heading";
 import { SwipeRow, type SwipeAction } from "@/components/ui/swipe-row";
-import { Text } from "@/components/ui/text";
 import type { QueryState } from "@/lib/query-state";
 
 /** By default FlashList holds the visible rows still, which hides a row that is added at the top. */
@@ -26,14 +26,6 @@ export interface RecordListProps<Item> {
   getSectionTitle?: (item: Item) => string;
   getSwipeAction?: (item: Item) => SwipeAction | null;
   getSelection?: (item: Item) => RowSelection | null;
-}
-
-export function SectionHeading({ title }: { title: string }): ReactElement {
-  return (
-    <Text role="heading" variant="label" className="bg-muted px-3 py-1.5 font-semibold">
-      {title}
-    </Text>
-  );
 }
 
 /** Virtualized, striped rows with their loading, offline, error and empty states. It fills its parent. */

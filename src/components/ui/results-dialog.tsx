@@ -6,13 +6,7 @@ import { View } from "react-native";
 import { Dialog } from "./dialog";
 import { Icon } from "./icon";
 import { Text } from "./text";
-
-export interface ItemResult {
-  id: string;
-  label: string;
-  isSuccess: boolean;
-  message: string;
-}
+import type { ItemResult } from "@/lib/bulk-results";
 
 interface ResultsDialogProps {
   title: string;

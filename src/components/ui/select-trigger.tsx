@@ -12,7 +12,6 @@ interface SelectTriggerProps {
   valueText: string | undefined;
   icon?: IconGlyph;
   isInvalid?: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -22,7 +21,6 @@ export function SelectTrigger({
   valueText,
   icon = IconSelector,
   isInvalid,
-  isDisabled,
   onPress,
 }: SelectTriggerProps): ReactElement {
   const { t } = useTranslation();
@@ -31,12 +29,10 @@ export function SelectTrigger({
     <Pressable
       role="button"
       aria-label={`${label}: ${text}`}
-      disabled={isDisabled}
       onPress={onPress}
       className={mergeClasses(
         "min-h-12 flex-row items-center gap-2 rounded-md border border-border bg-input px-3 py-2 active:opacity-70",
         isInvalid && "border-danger",
-        isDisabled && "bg-muted",
       )}
     >
       <Text color={valueText === undefined ? "neutral" : "foreground"} numberOfLines={2} className="flex-1">

@@ -55,7 +55,6 @@ export interface SelectProps<Value extends string> {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   isInvalid?: boolean;
-  isDisabled?: boolean;
   onChange: (value: Value) => unknown;
 }
 

@@ -7,7 +7,7 @@ import { countBookedOrders, getBookedAmount, getMonthRange, sumFigures } from "@
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
-import { useTeams } from "@/hooks/use-people";
+import { useTeams } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
 import { Tile } from "../tile";
 import type { DashboardView } from "../use-dashboard-view";

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconSend from "@tabler/icons-react-native/IconSend";
-import { mapAsync } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Tile } from "../tile";
@@ -9,13 +8,13 @@ import { OrderRow } from "@/components/orders/order-row";
 import { Button } from "@/components/ui/button";
 import { CardBody } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { ResultsDialog, type ItemResult } from "@/components/ui/results-dialog";
+import { ResultsDialog } from "@/components/ui/results-dialog";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useNetworkStatus } from "@/hooks/data/use-network-status";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
 import { submitDraft } from "@/hooks/orders/submit-draft";
 import { useUnfinishedOrders } from "@/hooks/orders/use-unfinished-orders";
-import { getErrorMessage } from "@/lib/error-message";
+import { processOrders, type ItemOutcome, type ItemResult } from "@/lib/bulk-results";
 import type { Order } from "@domain";
 
 const SUBMIT_CONCURRENCY = 4;
@@ -48,20 +47,14 @@ function ReadyOrdersTile(): ReactElement {
   const readyDrafts = useWorkingSet("drafts").data?.filter((draft) => draft.ready_to_submit) ?? [];
   const [results, setResults] = useState<ItemResult[] | null>(null);
 
-  async function submitReadyDraft(draft: Order): Promise<ItemResult> {
-    const item = { id: draft.id, label: draft.customer_name };
-    try {
-      const result = await submitDraft(workspace, draft);
-      if (result.outcome === "repriced")
-        return { ...item, isSuccess: false, message: t("orders.reviewPrices") };
-      return { ...item, isSuccess: true, message: t("orders.submittedAs", { number: result.order.number }) };
-    } catch (error) {
-      return { ...item, isSuccess: false, message: getErrorMessage(error) };
-    }
+  async function submitReadyDraft(draft: Order): Promise<ItemOutcome> {
+    const result = await submitDraft(workspace, draft);
+    if (result.outcome === "repriced") return { isSuccess: false, message: t("orders.reviewPrices") };
+    return { isSuccess: true, message: t("orders.submittedAs", { number: result.order.number }) };
   }
 
   async function submitAll(): Promise<void> {
-    setResults(await mapAsync(readyDrafts, submitReadyDraft, { concurrency: SUBMIT_CONCURRENCY }));
+    setResults(await processOrders(readyDrafts, submitReadyDraft, SUBMIT_CONCURRENCY));
   }
 
   return (

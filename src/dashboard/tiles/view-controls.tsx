@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MonthStepper } from "@/components/figures/month-stepper";
 import { Select } from "@/components/ui/select";
-import { useTeams } from "@/hooks/use-people";
+import { useTeamOptions } from "@/hooks/use-teams";
 import type { DashboardView } from "../use-dashboard-view";
 
 const WHOLE_COMPANY = "";
 
 export function TeamControl({ teamId, onTeamChange }: DashboardView): ReactElement | null {
   const { t } = useTranslation();
-  const teamOptions = useTeams().map(({ id, name }) => ({ value: id, label: name }));
+  const teamOptions = useTeamOptions();
   if (teamOptions.length === 0) return null;
   return (
     <Select

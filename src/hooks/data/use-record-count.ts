@@ -28,13 +28,13 @@ export function useTotalCount<C extends Collection>(
   if (!countedList && list.data) setCountedList(list.data);
 
   const isOutdated = isPartial && list.data !== countedList;
-  const recount = useEffectEvent(() => {
+  const recountRecords = useEffectEvent(() => {
     setCountedList(list.data);
     serverCount.refetch();
   });
   useEffect(() => {
     if (!isOutdated) return;
-    const timer = setTimeout(() => recount(), RECOUNT_DELAY_MS);
+    const timer = setTimeout(() => recountRecords(), RECOUNT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isOutdated]);
 

@@ -1,6 +1,7 @@
 import type { Scope } from "@domain";
 import { useActor, useCompany } from "@/contexts/account-context";
-import { usePersonName, useTeamName } from "../use-people";
+import { usePersonName } from "../use-people";
+import { useTeamName } from "../use-teams";
 
 /** Whose figures `scope` gives the user: a person's, a team's or the company's. */
 export function useScopeName(scope: Scope): string {

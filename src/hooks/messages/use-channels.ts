@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useWorkingSet } from "../data/use-working-set";
-import { useTeamName, useTeams } from "../use-people";
+import { useTeamName, useTeams } from "../use-teams";
 import { useActor } from "@/contexts/account-context";
 import { mapQueryState, type QueryState } from "@/lib/query-state";
 import { COMPANY_CHANNEL, listChannelIds } from "@domain";

@@ -9,7 +9,8 @@ import { showToast } from "@/lib/toast";
 import { useNetworkStatus } from "../data/use-network-status";
 import { useWorkingSet } from "../data/use-working-set";
 import { useScopeName } from "../figures/use-scope-name";
-import { usePersonName, useTeamName } from "../use-people";
+import { usePersonName } from "../use-people";
+import { useTeamName } from "../use-teams";
 import {
   exportCsv,
   ExportTooLargeError,

@@ -18,7 +18,9 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import { HANDOVER_SCOPES, useHandoverForm, type HandoverValues } from "@/hooks/accounts/use-handover-form";
 import { useInactiveOwners } from "@/hooks/accounts/use-inactive-owners";
 import { useOpenWorkCounts } from "@/hooks/accounts/use-open-work-counts";
-import { useAssignablePeople, usePersonName, useTeamName } from "@/hooks/use-people";
+import { useCloseScreen } from "@/hooks/use-close-screen";
+import { useAssignablePeople, usePersonName } from "@/hooks/use-people";
+import { useTeamName } from "@/hooks/use-teams";
 import { askConfirmation } from "@/lib/confirmation";
 import { joinDetails } from "@/lib/format";
 import { showToast } from "@/lib/toast";
@@ -112,8 +114,9 @@ function ScopeCard({ control, ownerId }: HandoverCardProps): ReactElement {
   );
 }
 
-export function HandoverScreen({ route, navigation }: RouteProps<"Handover">): ReactElement {
+export function HandoverScreen({ route }: RouteProps<"Handover">): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { callFunction } = useWorkspace();
   const getPersonName = usePersonName();
   const form = useHandoverForm(route.params?.repId);
@@ -139,7 +142,7 @@ export function HandoverScreen({ route, navigation }: RouteProps<"Handover">): R
 
     const input = { owner_id, recipient_id, customer_ids: scope === "all" ? null : customer_ids };
     const counts = await callFunction("handOverCustomers", input, BULK_REQUEST_TIMEOUT_MS);
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showToast(t("accounts.handover.done", { count: counts.customers }));
   }
 

@@ -10,7 +10,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { useTeamMembers } from "@/hooks/accounts/use-team-members";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
 import { useDisclosure } from "@/hooks/use-disclosure";
-import { useTeams } from "@/hooks/use-people";
+import { useTeams } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
 import { mapQueryState } from "@/lib/query-state";
 import type { RouteProps } from "@/navigation/types";

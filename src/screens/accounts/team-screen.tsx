@@ -19,6 +19,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useTeamMembers } from "@/hooks/accounts/use-team-members";
 import { useRecord } from "@/hooks/data/use-record";
+import { useCloseScreen } from "@/hooks/use-close-screen";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
@@ -28,7 +29,7 @@ const ROLE_ICONS = { manager: IconUserStar, rep: IconUsers };
 
 function TeamActions({ team, isEmpty }: { team: Team; isEmpty: boolean }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { callFunction, workingSet } = useWorkspace();
   const nameDialog = useDisclosure();
 
@@ -43,7 +44,7 @@ function TeamActions({ team, isEmpty }: { team: Team; isEmpty: boolean }): React
     await callFunction("deleteTeam", { team_id: team.id });
     // The working set's listener cannot see a record leave.
     workingSet.verifyCounts();
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showToast(t("accounts.teams.deleted"));
   }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { newUserSchema, ROLES } from "@domain";
 import { UserForm } from "@/components/accounts/user-form";
-import { RecordGate } from "@/components/templates/detail-template";
+import { RecordGuard } from "@/components/templates/record-guard";
 import { useInitialData } from "@/hooks/data/use-initial-data";
 import { useRecord } from "@/hooks/data/use-record";
 import type { RouteProps } from "@/navigation/types";
@@ -22,8 +22,8 @@ export function UserFormScreen({ route: { params } }: RouteProps<"UserForm">): R
     );
   }
   return (
-    <RecordGate title={t("accounts.users.edit")} query={query}>
+    <RecordGuard title={t("accounts.users.edit")} query={query}>
       {(user) => <UserForm userId={user.id} initialValues={pick(user, newUserSchema.keyof().options)} />}
-    </RecordGate>
+    </RecordGuard>
   );
 }

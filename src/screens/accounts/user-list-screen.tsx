@@ -10,7 +10,7 @@ import type { ListFilter } from "@/components/templates/list-filters";
 import { ListTemplate } from "@/components/templates/list-template";
 import { IconButton } from "@/components/ui/icon-button";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
-import { useTeams } from "@/hooks/use-people";
+import { useTeamOptions } from "@/hooks/use-teams";
 import { mapQueryState } from "@/lib/query-state";
 import type { RouteProps } from "@/navigation/types";
 
@@ -28,7 +28,7 @@ function useUserFilters(): [filters: ListFilter[], matchesFilters: (user: Profil
   const [roles, setRoles] = useState<string[]>([]);
   const [teamIds, setTeamIds] = useState<string[]>([]);
   const roleOptions = ROLES.map((value) => ({ value, label: t(`roles.${value}`) }));
-  const teamOptions = useTeams().map(({ id, name }) => ({ value: id, label: name }));
+  const teamOptions = useTeamOptions();
   return [
     [
       { label: t("common.role"), options: roleOptions, values: roles, onChange: setRoles, allowsMany: true },

@@ -17,7 +17,8 @@ import { DetailField } from "@/components/ui/detail-field";
 import { HeaderCard } from "@/components/ui/header-card";
 import { useOpenWorkCounts } from "@/hooks/accounts/use-open-work-counts";
 import { useRecord } from "@/hooks/data/use-record";
-import { usePersonName, useTeamName } from "@/hooks/use-people";
+import { usePersonName } from "@/hooks/use-people";
+import { useTeamName } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
 import type { RouteProps } from "@/navigation/types";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Locale } from "@domain";
 import { CompanyForm } from "@/components/admin/company-form";
-import { RecordGate } from "@/components/templates/detail-template";
+import { RecordGuard } from "@/components/templates/record-guard";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useFetchedData } from "@/hooks/data/use-fetched-data";
 
@@ -14,8 +14,8 @@ export function CompanyScreen(): ReactElement {
     backend.callFunction("getCompanyOptions", { locale }),
   );
   return (
-    <RecordGate title={t("admin.entries.Company.title")} query={query}>
+    <RecordGuard title={t("admin.entries.Company.title")} query={query}>
       {(options) => <CompanyForm options={options} />}
-    </RecordGate>
+    </RecordGuard>
   );
 }

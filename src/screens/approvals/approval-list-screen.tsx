@@ -4,14 +4,15 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { canBulkApprove, sumFigures, type Order } from "@domain";
 import { ApprovalRow } from "@/components/approvals/approval-row";
-import { useApproveOrders } from "@/components/approvals/use-approve-orders";
 import { ScopeCaption } from "@/components/figures/scope-caption";
 import { ListTemplate } from "@/components/templates/list-template";
-import { ResultsDialog, type ItemResult } from "@/components/ui/results-dialog";
+import { ResultsDialog } from "@/components/ui/results-dialog";
 import { useActor } from "@/contexts/account-context";
 import { buildApprovalQueueQuery } from "@/hooks/approvals/queries";
+import { useApproveOrders } from "@/hooks/approvals/use-approve-orders";
 import { useAwaitingFigures } from "@/hooks/approvals/use-awaiting-figures";
 import { useRecords } from "@/hooks/data/use-records";
+import type { ItemResult } from "@/lib/bulk-results";
 import type { RouteProps } from "@/navigation/types";
 
 /** About a day's orders of one team, so that "Select all" usually covers the queue. */

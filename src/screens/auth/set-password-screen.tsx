@@ -45,14 +45,14 @@ function PastedLinkForm({ onCode }: { onCode: (code: string) => void }): ReactEl
   );
 }
 
-interface CodeGateProps {
+interface CodeGuardProps {
   code: string;
   onRetry: () => void;
   onRequestLink: () => void;
 }
 
 /** Shows the password form once Firebase has verified `code`, or why the link cannot be used. */
-function CodeGate({ code, onRetry, onRequestLink }: CodeGateProps): ReactElement {
+function CodeGuard({ code, onRetry, onRequestLink }: CodeGuardProps): ReactElement {
   const { t } = useTranslation();
   const { auth } = useSession().backend;
   const verification = useAsyncValue(() => attemptAsync(() => auth.verifyPasswordCode(code)));
@@ -79,7 +79,7 @@ export function SetPasswordScreen({ route, navigation }: RouteProps<"SetPassword
   return (
     <AuthLayout subtitle={t("accounts.password.setSubtitle")}>
       {code ? (
-        <CodeGate
+        <CodeGuard
           key={`${code}:${retryCount}`}
           code={code}
           onRetry={() => setRetryCount(retryCount + 1)}

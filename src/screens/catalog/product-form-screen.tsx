@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ProductForm } from "@/components/catalog/product-form";
-import { RecordGate } from "@/components/templates/detail-template";
+import { RecordGuard } from "@/components/templates/record-guard";
 import { useRecord } from "@/hooks/data/use-record";
 import type { RouteProps } from "@/navigation/types";
 
@@ -11,8 +11,8 @@ export function ProductFormScreen({ route }: RouteProps<"ProductForm">): ReactEl
   const query = useRecord("products", id);
   if (id === undefined) return <ProductForm product={null} />;
   return (
-    <RecordGate title={t("catalog.edit")} query={query}>
+    <RecordGuard title={t("catalog.edit")} query={query}>
       {(product) => <ProductForm product={product} />}
-    </RecordGate>
+    </RecordGuard>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CustomerForm } from "@/components/customers/customer-form";
-import { RecordGate } from "@/components/templates/detail-template";
+import { RecordGuard } from "@/components/templates/record-guard";
 import { useCustomer } from "@/hooks/customers/use-customer";
 import { useInitialData } from "@/hooks/data/use-initial-data";
 import type { RouteProps } from "@/navigation/types";
@@ -12,8 +12,8 @@ export function CustomerFormScreen({ route }: RouteProps<"CustomerForm">): React
   const query = useInitialData(useCustomer(id));
   if (id === undefined) return <CustomerForm customer={null} />;
   return (
-    <RecordGate title={t("customers.edit")} query={query}>
+    <RecordGuard title={t("customers.edit")} query={query}>
       {(customer) => <CustomerForm customer={customer} />}
-    </RecordGate>
+    </RecordGuard>
   );
 }

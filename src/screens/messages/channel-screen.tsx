@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Conversation } from "@/components/messages/conversation";
-import { RecordGate } from "@/components/templates/detail-template";
+import { RecordGuard } from "@/components/templates/record-guard";
 import { useChannels } from "@/hooks/messages/use-channels";
 import { mapQueryState } from "@/lib/query-state";
 import type { RouteProps } from "@/navigation/types";
@@ -13,8 +13,8 @@ export function ChannelScreen({ route }: RouteProps<"Channel">): ReactElement {
     (channels) => channels.find(({ id }) => id === route.params.id) ?? null,
   );
   return (
-    <RecordGate title={t("messages.channel")} query={query}>
+    <RecordGuard title={t("messages.channel")} query={query}>
       {(channel) => <Conversation key={channel.id} channel={channel} />}
-    </RecordGate>
+    </RecordGuard>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { OrderForm } from "@/components/orders/order-form";
-import { RecordGate } from "@/components/templates/detail-template";
+import { RecordGuard } from "@/components/templates/record-guard";
 import { useOrderSource } from "@/hooks/orders/use-order-source";
 import { getOrderFormKey } from "@/hooks/orders/use-unfinished-orders";
 import type { RouteProps } from "@/navigation/types";
@@ -11,8 +11,8 @@ export function OrderFormScreen({ route: { params = {} } }: RouteProps<"OrderFor
   const query = useOrderSource(params);
   const title = t(query.data?.draft ? "orders.editDraft" : "customers.newOrder");
   return (
-    <RecordGate title={title} query={query}>
+    <RecordGuard title={title} query={query}>
       {(source) => <OrderForm title={title} formKey={getOrderFormKey(params)} source={source} />}
-    </RecordGate>
+    </RecordGuard>
   );
 }

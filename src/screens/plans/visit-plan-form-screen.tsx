@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { createPlanDaySchema, isSupervisor } from "@domain";
 import { PlanForm } from "@/components/plans/plan-form";
-import { RecordGate } from "@/components/templates/detail-template";
+import { RecordGuard } from "@/components/templates/record-guard";
 import { useActor } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
 import { useCustomer } from "@/hooks/customers/use-customer";
@@ -19,8 +19,8 @@ export function VisitPlanFormScreen({ route: { params = {} } }: RouteProps<"Visi
     customers: customer ? [customer] : [],
   }));
   return (
-    <RecordGate title={t("plans.new")} query={query}>
+    <RecordGuard title={t("plans.new")} query={query}>
       {(defaultValues) => <PlanForm defaultValues={defaultValues} />}
-    </RecordGate>
+    </RecordGuard>
   );
 }

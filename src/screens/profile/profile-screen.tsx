@@ -18,7 +18,7 @@ import { useSession } from "@/contexts/session-context";
 import { THEME_PREFERENCES, useTheme } from "@/contexts/theme-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useOutboxEntries } from "@/hooks/data/use-outbox";
-import { useTeamName } from "@/hooks/use-people";
+import { useTeamName } from "@/hooks/use-teams";
 import { askConfirmation } from "@/lib/confirmation";
 import { LOCALES, type Locale } from "@domain";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TaskForm } from "@/components/tasks/task-form";
-import { RecordGate } from "@/components/templates/detail-template";
+import { RecordGuard } from "@/components/templates/record-guard";
 import { useInitialData } from "@/hooks/data/use-initial-data";
 import { useRecord } from "@/hooks/data/use-record";
 import type { RouteProps } from "@/navigation/types";
@@ -12,8 +12,8 @@ export function TaskFormScreen({ route }: RouteProps<"TaskForm">): ReactElement 
   const query = useInitialData(useRecord("tasks", id));
   if (id === undefined) return <TaskForm task={null} title={title} customerId={customerId} />;
   return (
-    <RecordGate title={t("tasks.edit")} query={query}>
+    <RecordGuard title={t("tasks.edit")} query={query}>
       {(task) => <TaskForm task={task} />}
-    </RecordGate>
+    </RecordGuard>
   );
 }

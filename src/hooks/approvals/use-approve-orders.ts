@@ -1,11 +1,10 @@
-import { mapAsync, sortBy, sumBy } from "es-toolkit";
+import { sortBy, sumBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import type { Order } from "@domain";
-import type { ItemResult } from "@/components/ui/results-dialog";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useWorkspace } from "@/contexts/workspace-context";
+import { processOrders, type ItemOutcome, type ItemResult } from "@/lib/bulk-results";
 import { askConfirmation } from "@/lib/confirmation";
-import { getErrorMessage } from "@/lib/error-message";
 import { joinDetails } from "@/lib/format";
 
 const APPROVAL_CONCURRENCY = 6;
@@ -16,14 +15,9 @@ export function useApproveOrders(): (orders: Order[]) => Promise<ItemResult[] | 
   const { formatMoney } = useFormatter();
   const { callFunction } = useWorkspace();
 
-  async function approveOrder(order: Order): Promise<ItemResult> {
-    const item = { id: order.id, label: order.customer_name };
-    try {
-      await callFunction("approveOrder", { order_id: order.id, seen_mistake_note: null });
-      return { ...item, isSuccess: true, message: joinDetails(order.number, t("orders.statuses.approved")) };
-    } catch (error) {
-      return { ...item, isSuccess: false, message: joinDetails(order.number, getErrorMessage(error)) };
-    }
+  async function approveOrder(order: Order): Promise<ItemOutcome> {
+    await callFunction("approveOrder", { order_id: order.id, seen_mistake_note: null });
+    return { isSuccess: true, message: t("orders.statuses.approved") };
   }
 
   return async (orders) => {
@@ -36,7 +30,11 @@ export function useApproveOrders(): (orders: Order[]) => Promise<ItemResult[] | 
     });
     if (!isConfirmed) return null;
 
-    const results = await mapAsync(orders, approveOrder, { concurrency: APPROVAL_CONCURRENCY });
-    return sortBy(results, ["isSuccess"]);
+    const results = await processOrders(orders, approveOrder, APPROVAL_CONCURRENCY);
+    const numberedResults = results.map((result, index) => ({
+      ...result,
+      message: joinDetails(orders[index]?.number, result.message),
+    }));
+    return sortBy(numberedResults, ["isSuccess"]);
   };
 }
