@@ -29,14 +29,14 @@ const OUTCOMES_WITHOUT_ORDER: VisitOutcome[] = [
 ];
 
 /** The first `completedCount` visits of a day take one slot each. */
-interface Timetable {
+interface DaySchedule {
   start: Instant;
   slotMs: number;
   completedCount: number;
 }
 
 /** Today's round is half done at `now`, whatever the time of day. */
-function buildTimetable(context: GeneratorContext, day: DayKey, visitCount: number): Timetable {
+function buildDaySchedule(context: GeneratorContext, day: DayKey, visitCount: number): DaySchedule {
   const fullSlotMs = WORKDAY_MS / visitCount;
   if (day < context.today) {
     return {
@@ -52,11 +52,13 @@ function buildTimetable(context: GeneratorContext, day: DayKey, visitCount: numb
 }
 
 /** The rep calls on the imported customers in rotation. */
-function listStops(context: GeneratorContext, customers: Customer[], day: DayKey): Customer[] {
+function listRoundCustomers(context: GeneratorContext, customers: Customer[], day: DayKey): Customer[] {
   const { today, visitsPerDay, workdays } = context;
-  const regulars = customers.filter((customer) => customer.created_by === null);
+  const importedCustomers = customers.filter((customer) => customer.created_by === null);
   const isRecent = day >= addDays(today, -QUIET_DAY_COUNT);
-  const rotation = isRecent ? regulars.slice(0, Math.ceil(regulars.length * (1 - QUIET_SHARE))) : regulars;
+  const rotation = isRecent
+    ? importedCustomers.slice(0, Math.ceil(importedCustomers.length * (1 - QUIET_SHARE)))
+    : importedCustomers;
   const offset = workdays.indexOf(day) * visitsPerDay;
   return range(Math.min(visitsPerDay, rotation.length)).map((index) =>
     getCyclicItem(rotation, offset + index),
@@ -76,12 +78,12 @@ function generateRound(
   day: DayKey,
 ): Visit[] {
   const { random, now, today } = context;
-  const stops = listStops(context, customers, day);
-  const buyers = random.pickItems(stops, context.ordersPerDay);
-  const { start, slotMs, completedCount } = buildTimetable(context, day, stops.length);
+  const roundCustomers = listRoundCustomers(context, customers, day);
+  const orderingCustomers = random.pickItems(roundCustomers, context.ordersPerDay);
+  const { start, slotMs, completedCount } = buildDaySchedule(context, day, roundCustomers.length);
   const plannedAt = Math.min(getInstant(context, day, 17), now) - DAY_MS;
 
-  return stops.map((customer, index): Visit => {
+  return roundCustomers.map((customer, index): Visit => {
     const plan = buildVisit(rep, customer, {
       ...generateMetadata(context, plannedAt),
       planned_for: day,
@@ -94,7 +96,8 @@ function generateRound(
     if (index === completedCount) return isVisiting ? openVisit : plan;
 
     const checkOutAt = checkInAt + Math.round(random.nextFloat(0.1, 0.45) * slotMs);
-    if (buyers.includes(customer)) return recordCheckOut(random, openVisit, "order_taken", checkOutAt);
+    if (orderingCustomers.includes(customer))
+      return recordCheckOut(random, openVisit, "order_taken", checkOutAt);
     if (day < today && random.nextBoolean(0.12)) return { ...plan, status: "missed" };
     return recordCheckOut(random, openVisit, random.pickItem(OUTCOMES_WITHOUT_ORDER), checkOutAt);
   });

@@ -50,13 +50,13 @@ describe.each(IMPORT_KINDS)("the %s sample", (kind) => {
 });
 
 describe("a file that is refused whole", () => {
-  const decode = (bytes) => new TextDecoder().decode(bytes);
+  const decodeBytes = (bytes) => new TextDecoder().decode(bytes);
   const buildRows = (rowCount) => Array.from({ length: rowCount }, (_, index) => `S${index},1`).join("\n");
 
   test.each([
-    ["Windows-1252", decode(Buffer.from("SKU,Name\nA,Tea\nB,Café", "latin1")), 3, "not_utf8"],
-    ["UTF-16", decode(Buffer.from("SKU,Name\nA,Tea", "utf16le")), 1, "not_utf8"],
-    ["a workbook", decode(Buffer.from([0x50, 0x4b, 3, 4, 0x14, 0])), 1, "not_utf8"],
+    ["Windows-1252", decodeBytes(Buffer.from("SKU,Name\nA,Tea\nB,Café", "latin1")), 3, "not_utf8"],
+    ["UTF-16", decodeBytes(Buffer.from("SKU,Name\nA,Tea", "utf16le")), 1, "not_utf8"],
+    ["a workbook", decodeBytes(Buffer.from([0x50, 0x4b, 3, 4, 0x14, 0])), 1, "not_utf8"],
     ["an empty file", "", 1, "no_rows"],
     ["only a header", "SKU,Name,Price\n\n", 1, "no_rows"],
     ["an unclosed quote", 'SKU,Name\nA,Tea\nB,"Big box\nC,Milk', 3, "quote_unclosed"],

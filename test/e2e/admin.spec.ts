@@ -37,11 +37,11 @@ test("a deleted team leaves the list", async () => {
 });
 
 test("Admin counts what needs attention", async ({ server }) => {
-  const leaver = await server.createUser({ active: false });
-  const customer = await server.insertRecord("customers", buildCustomer(leaver));
+  const inactiveUser = await server.createUser({ active: false });
+  const customer = await server.insertRecord("customers", buildCustomer(inactiveUser));
   await server.insertRecord(
     "orders",
-    buildSubmittedOrder(leaver, customer, {
+    buildSubmittedOrder(inactiveUser, customer, {
       status: "approved",
       sync_state: "failed",
       sync_attempt_count: 4,

@@ -1,5 +1,6 @@
+import { getRelativeMonth } from "../support/dates";
 import { buildCustomer, buildLine, buildProduct, buildSubmittedOrder, buildVisit } from "../support/records";
-import { buildTarget, getRelativeMonth } from "../support/targets";
+import { buildTarget } from "../support/targets";
 import { fillOrderForm, submitOrder } from "./steps/sales";
 import { endVisit, startVisit } from "./steps/visits";
 import {

@@ -51,13 +51,13 @@ test("the rep sees the note of a refused request", async ({ server, openPhone })
   await expect(repPage.getByText("Under legal hold")).toBeVisible();
 });
 
-test("the queue lists a leaver's recorded request after an overdue one", async ({ server }) => {
-  const leaver = await server.createUser({ full_name: "Abe Leaver", active: false });
+test("the queue lists an inactive user's recorded request after an overdue one", async ({ server }) => {
+  const inactiveUser = await server.createUser({ full_name: "Abe Leaver", active: false });
   await server.insertRecord(
     "deletionRequests",
     buildDeletionRequest(rep, { requested_at: Date.now() - 40 * DAY_MS }),
   );
-  await restartApp(adminPage, `/admin/users/${leaver.id}`);
+  await restartApp(adminPage, `/admin/users/${inactiveUser.id}`);
 
   await pressButton(adminPage, "More actions");
   await pressButton(adminPage, "Record a deletion request");

@@ -10,7 +10,7 @@ import {
   pressButton,
   readSharedCsv,
   restartApp,
-  signIn,
+  signInAtPath,
   test,
 } from "./support";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_CHUNK_SIZE } from "@domain";
@@ -19,10 +19,7 @@ const readSample = (kind) => readFileSync(`test/fixtures/imports/${kind}.csv`);
 const chooseFile = (page, content) => pickFile(getButton(page, "Choose file"), "list.csv", content);
 
 async function openImport(server, openPhone, kind) {
-  const page = await openPhone();
-  await signIn(page, await server.createUser({ role: "admin" }));
-  await restartApp(page, `/import/${kind}`);
-  return page;
+  return signInAtPath(await openPhone(), await server.createUser({ role: "admin" }), `/import/${kind}`);
 }
 
 async function finishImport(page, buttonName) {

@@ -4,13 +4,13 @@ import { SETTINGS_FILE_NAME } from "../../dev/settings";
 import { buildApprovedOrder, SYNC_FIELDS } from "../support/approved-orders";
 import { buildCustomer, buildSubmittedOrder } from "../support/records";
 import {
-  test as base,
   confirmDialog,
   expect,
   getVisibleText,
   pressButton,
   restartApp,
-  signIn,
+  signInAtPath,
+  test as base,
 } from "./support";
 
 const COLD_START_TIMEOUT_MS = 45_000;
@@ -24,13 +24,6 @@ const test = base.extend<{ internalSystem: InternalSystem }>({
   },
 });
 
-async function openLink(openPhone, user, path) {
-  const page = await openPhone();
-  await signIn(page, user);
-  await restartApp(page, path);
-  return page;
-}
-
 function getSyncCard(page) {
   return page.getByRole("group", { name: "Internal system" });
 }
@@ -43,7 +36,11 @@ test("check 11: an order that fails three retries appears in the Integration log
   const rep = await server.createUser();
   const customer = await server.insertRecord("customers", buildCustomer(rep));
   const order = await server.insertRecord("orders", buildSubmittedOrder(rep, customer));
-  const page = await openLink(openPhone, await server.createUser({ role: "admin" }), `/orders/${order.id}`);
+  const page = await signInAtPath(
+    await openPhone(),
+    await server.createUser({ role: "admin" }),
+    `/orders/${order.id}`,
+  );
 
   internalSystem.mode = "fail";
   await pressButton(page, "Approve");
@@ -75,7 +72,11 @@ test("an admin retries all failed orders and releases the held ones", async ({
     "orders",
     [failed, failed, held].map((fields) => buildApprovedOrder(fields)),
   );
-  const page = await openLink(openPhone, await server.createUser({ role: "admin" }), "/admin/integration");
+  const page = await signInAtPath(
+    await openPhone(),
+    await server.createUser({ role: "admin" }),
+    "/admin/integration",
+  );
 
   await pressButton(page, "Retry all");
   await expect(getVisibleText(page, "2 orders failed to sync")).toBeHidden();
@@ -94,7 +95,7 @@ test("a rep sees a failed push on the order, with no Retry", async ({ server, op
   const customer = await server.insertRecord("customers", buildCustomer(rep));
   const order = await server.insertRecord("orders", buildApprovedOrder(SYNC_FIELDS.failed, customer));
 
-  const page = await openLink(openPhone, rep, `/orders/${order.id}`);
+  const page = await signInAtPath(await openPhone(), rep, `/orders/${order.id}`);
 
   await expect(getSyncCard(page)).toContainText("An admin can send it again.");
   await expect(getSyncCard(page).getByRole("button")).toHaveCount(0);

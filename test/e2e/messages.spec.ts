@@ -4,6 +4,7 @@ import { buildMessage, buildProfile } from "../support/records";
 import {
   allowConsoleErrors,
   expect,
+  getButton,
   openTab,
   pressButton,
   restartApp,
@@ -17,7 +18,7 @@ const COMMIT_URL = /documents:commit/;
 const LISTEN_URL = /Listen\/channel/;
 
 const getComposer = (page: Page) => page.getByRole("textbox", { name: "Message" });
-const getSendButton = (page: Page) => page.getByRole("button", { name: "Send", exact: true });
+const getSendButton = (page: Page) => getButton(page, "Send");
 const getMessage = (page: Page, body: string) => page.getByText(body, { exact: true });
 
 async function openChannel(page: Page, name = "Whole company"): Promise<void> {

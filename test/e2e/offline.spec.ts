@@ -7,6 +7,7 @@ import {
   addProducts,
   chooseCustomer,
   fillOrderForm,
+  openCustomer,
   saveDraft,
   submitOrder,
   waitForWorkingSet,
@@ -43,8 +44,7 @@ test.beforeEach(async ({ server, openPhone }) => {
 });
 
 async function editNotes(customer, notes) {
-  await openTab(page, "Customers");
-  await pressButton(page, new RegExp(customer.name));
+  await openCustomer(page, customer.name);
   await pressButton(page, "Edit");
   await getTextbox(page, "Notes").fill(notes);
   await pressButton(page, "Save");

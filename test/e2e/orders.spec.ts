@@ -3,6 +3,7 @@ import {
   fillOrderForm,
   getLine,
   getOrderTotal,
+  openCustomer,
   saveDraft,
   submitOrder,
   waitForWorkingSet,
@@ -45,11 +46,6 @@ async function openDraft(server) {
   await openTab(page, "Orders");
   await pressButton(page, /Corner Shop/);
   return draft;
-}
-
-async function openCustomer() {
-  await openTab(page, "Customers");
-  await pressButton(page, /Corner Shop/);
 }
 
 test("check 6: 3 × 100.00 at 10% off and 1 × 50.00 total 320.00, and submitting locks the lines", async ({
@@ -100,7 +96,7 @@ test("a discount above 20% blocks saving", async () => {
 });
 
 test("an order needs a line", async () => {
-  await openCustomer();
+  await openCustomer(page, "Corner Shop");
   await pressButton(page, "New order");
 
   await pressButton(page, "Submit");
@@ -145,7 +141,7 @@ test("a changed price stops the submission until the new total is confirmed", as
 
 test("the last order is submitted again in three taps, at today's price", async ({ server }) => {
   await server.insertRecord("products", { ...oats, unit_price: 6_000 });
-  await openCustomer();
+  await openCustomer(page, "Corner Shop");
 
   await pressButton(page, "Repeat last order");
   await submitOrder(page);
@@ -157,7 +153,7 @@ test("the last order is submitted again in three taps, at today's price", async 
 
 test("repeating an order names the products that are gone", async ({ server }) => {
   await server.insertRecord("products", { ...oats, active: false });
-  await openCustomer();
+  await openCustomer(page, "Corner Shop");
 
   await pressButton(page, "Repeat last order");
 
@@ -165,7 +161,7 @@ test("repeating an order names the products that are gone", async ({ server }) =
 });
 
 test("the picker lists what the customer last bought first", async () => {
-  await openCustomer();
+  await openCustomer(page, "Corner Shop");
   await pressButton(page, "New order");
 
   await pressButton(page, "Add products");

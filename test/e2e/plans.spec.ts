@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { sortBy } from "es-toolkit";
+import { getToday } from "../support/dates";
 import { buildCustomer, buildVisit } from "../support/records";
 import type { TestServer } from "../support/test-server";
 import { waitForWorkingSet } from "./steps/sales";
@@ -14,13 +15,9 @@ import {
   signIn,
   test,
 } from "./support";
-import { addDays, DAY_MS, getDayKey, getWeekRange } from "@domain";
+import { addDays, DAY_MS, getWeekRange } from "@domain";
 
-function getToday() {
-  return getDayKey(Date.now(), "UTC");
-}
-
-async function arrangeRep(server: TestServer) {
+async function createRepWithShops(server: TestServer) {
   const rep = await server.createUser({ full_name: "Rita Rep" });
   const bakery = buildCustomer(rep, { name: "Bakery" });
   const deli = buildCustomer(rep, { name: "Deli" });
@@ -42,7 +39,7 @@ async function addCustomers(page: Page, names: string[]) {
 }
 
 test("a rep plans several customers in calling order while offline", async ({ server, openPhone }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithShops(server);
   const page = await openPhone();
   await signIn(page, rep);
   await waitForWorkingSet(page);
@@ -60,7 +57,7 @@ test("a rep plans several customers in calling order while offline", async ({ se
 });
 
 test("a customer is not planned twice for one day", async ({ server, openPhone }) => {
-  const { rep, deli } = await arrangeRep(server);
+  const { rep, deli } = await createRepWithShops(server);
   await server.insertRecord("visits", buildVisit(rep, deli));
   const page = await openPhone();
   await signIn(page, rep);
@@ -75,7 +72,7 @@ test("a customer is not planned twice for one day", async ({ server, openPhone }
 });
 
 test("a manager's plan appears on the rep's Home without a refresh", async ({ server, openPhone }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithShops(server);
   const [repPage, managerPage] = await Promise.all([openPhone(), openPhone()]);
   await Promise.all([
     signIn(repPage, rep),
@@ -95,7 +92,7 @@ test("a manager's plan appears on the rep's Home without a refresh", async ({ se
 
 for (const role of ["rep", "manager"] as const) {
   test(`a ${role} copies last week's plan, once`, async ({ server, openPhone }) => {
-    const { rep, bakery, deli, kiosk } = await arrangeRep(server);
+    const { rep, bakery, deli, kiosk } = await createRepWithShops(server);
     const week = getWeekRange(getToday());
     await server.insertRecords("visits", [
       buildVisit(rep, deli, { planned_for: week.from }),
@@ -118,7 +115,7 @@ for (const role of ["rep", "manager"] as const) {
 }
 
 test("the calling order of a planned day can be changed", async ({ server, openPhone }) => {
-  const { rep, bakery, deli } = await arrangeRep(server);
+  const { rep, bakery, deli } = await createRepWithShops(server);
   await server.insertRecords("visits", [buildVisit(rep, bakery), buildVisit(rep, deli, { plan_index: 1 })]);
   const page = await openPhone();
   await signIn(page, rep);
@@ -132,7 +129,7 @@ test("the calling order of a planned day can be changed", async ({ server, openP
 });
 
 test("several visits are moved to the end of another day's round", async ({ server, openPhone }) => {
-  const { rep, bakery, deli, kiosk } = await arrangeRep(server);
+  const { rep, bakery, deli, kiosk } = await createRepWithShops(server);
   const newDay = addDays(getToday(), 20);
   await server.insertRecords("visits", [
     buildVisit(rep, deli),
@@ -154,7 +151,7 @@ test("several visits are moved to the end of another day's round", async ({ serv
 });
 
 test("a manager filters the agenda by rep and removes that rep's visits", async ({ server, openPhone }) => {
-  const { rep, bakery, deli } = await arrangeRep(server);
+  const { rep, bakery, deli } = await createRepWithShops(server);
   const colleague = await server.createUser();
   await server.insertRecords("visits", [
     buildVisit(rep, bakery),
@@ -176,7 +173,7 @@ test("a manager filters the agenda by rep and removes that rep's visits", async 
 });
 
 test("Going quiet plans a visit to a customer who has stopped ordering", async ({ server, openPhone }) => {
-  const { rep, deli } = await arrangeRep(server);
+  const { rep, deli } = await createRepWithShops(server);
   const lastOrder = { id: "last", submitted_at: Date.now() - 31 * DAY_MS, lines: [] };
   await server.insertRecord("customers", { ...deli, last_order: lastOrder });
   const page = await openPhone();

@@ -1,11 +1,8 @@
 import { buildProduct } from "../support/records";
-import { expect, pressButton, restartApp, setNetwork, signIn, test } from "./support";
+import { expect, pressButton, setNetwork, signInAtPath, test } from "./support";
 
 async function openProducts(server, openPhone) {
-  const page = await openPhone();
-  await signIn(page, await server.createUser({ role: "admin" }));
-  await restartApp(page, "/products");
-  return page;
+  return signInAtPath(await openPhone(), await server.createUser({ role: "admin" }), "/products");
 }
 
 async function fillNewProduct(page, sku) {

@@ -1,4 +1,5 @@
-import { COMPANY_ID, getDayKey, getMonthKey, getTargetId, type Order, type Profile } from "@domain";
+import { COMPANY_ID, getDayKey, getTargetId, type Order, type Profile } from "@domain";
+import { getRelativeMonth } from "../support/dates";
 import {
   buildCompletedVisit,
   buildCustomer,
@@ -158,7 +159,7 @@ test("a former employee's orders count, against the target for a whole month onl
     "profiles",
     buildProfile({ full_name: "", active: false, anonymized: true }),
   );
-  const month = getMonthKey(getDayKey(Date.now(), "UTC"));
+  const month = getRelativeMonth(0);
   await server.insertRecord("targets", {
     id: getTargetId(rep.id, month),
     rep_id: rep.id,

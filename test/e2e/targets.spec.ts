@@ -1,5 +1,6 @@
+import { getRelativeMonth } from "../support/dates";
 import { buildProfile } from "../support/records";
-import { buildTarget, getRelativeMonth } from "../support/targets";
+import { buildTarget } from "../support/targets";
 import { expect, pressButton, restartApp, setNetwork, signIn, test } from "./support";
 
 const ana = buildProfile({ id: "ana", full_name: "Ana Ruiz" });

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { getToday } from "../support/dates";
 import { buildCustomer, buildTask } from "../support/records";
 import {
   chooseOption,
@@ -12,7 +13,7 @@ import {
   signIn,
   test,
 } from "./support";
-import { addDays, DAY_MS, getDayKey, HOUR_MS, MINUTE_MS } from "@domain";
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS } from "@domain";
 
 const TITLE = "Collect the price list";
 
@@ -38,7 +39,7 @@ test("an assigned task appears on the rep's Home with no refresh", async ({ serv
   await pressButton(managerPage, "New task");
   await managerPage.getByLabel("Title").fill(TITLE);
   await pressButton(managerPage, /^Due date/);
-  await confirmPicker(managerPage, getDayKey(Date.now(), "UTC"));
+  await confirmPicker(managerPage, getToday());
   await chooseOption(managerPage, "Assignee", "Rita Vale");
   await pressButton(managerPage, "Save");
 
@@ -160,7 +161,7 @@ test("a started task is cancelled after a confirmation, which is final", async (
 
 test("a task moves from Upcoming to Today to Overdue with the clock", async ({ server, openPhone }) => {
   const rep = await server.createUser();
-  const dueAt = Date.parse(`${addDays(getDayKey(Date.now(), "UTC"), 2)}T10:00Z`);
+  const dueAt = Date.parse(`${addDays(getToday(), 2)}T10:00Z`);
   await server.insertRecord("tasks", buildTask(rep, { due_at: dueAt }));
   const page = await openPhone();
   await page.clock.install();

@@ -1,13 +1,11 @@
 import type { Page } from "@playwright/test";
-import { buildCompletedVisit, buildCustomer, buildProduct, buildVisit } from "../support/records";
-import type { TestServer } from "../support/test-server";
-import { waitForWorkingSet } from "./steps/sales";
-import { endVisit, startVisit } from "./steps/visits";
+import { buildCompletedVisit, buildVisit } from "../support/records";
+import { openCustomer, waitForWorkingSet } from "./steps/sales";
+import { createRepWithCustomers, endVisit, startVisit } from "./steps/visits";
 import {
   expect,
   getTextbox,
   getVisibleText,
-  openTab,
   pressButton,
   restartApp,
   setLocation,
@@ -15,25 +13,9 @@ import {
   signIn,
   test,
 } from "./support";
-import { addDays, getDayKey, getVisitDuration, MINUTE_MS, SECOND_MS } from "@domain";
+import { getVisitDuration, MINUTE_MS, SECOND_MS } from "@domain";
 
 const geolocation = { latitude: 52.371, longitude: 4.9, accuracy: 8 };
-
-/** A rep whose customer "Corner Shop" has a last order to repeat. */
-async function arrangeRep(server: TestServer) {
-  const rep = await server.createUser({ full_name: "Rita Rep" });
-  const product = await server.insertRecord("products", buildProduct());
-  const lines = [{ product_id: product.id, qty: 2, discount_pct: 0 }];
-  const shop = buildCustomer(rep, { last_order: { id: "last", submitted_at: Date.now(), lines } });
-  const deli = buildCustomer(rep, { name: "Mill Deli" });
-  await server.insertRecords("customers", [shop, deli]);
-  return { rep, shop, deli };
-}
-
-async function openCustomer(page: Page, name: string) {
-  await openTab(page, "Customers");
-  await page.getByRole("button", { name }).click();
-}
 
 /** The fake timers must be in place before the app creates any. */
 async function installClock(page: Page) {
@@ -51,7 +33,7 @@ test("check 4: a visit of 2 minutes is completed with its duration and coordinat
   server,
   openPhone,
 }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithCustomers(server);
   const page = await openPhone({ geolocation });
   await installClock(page);
   await signIn(page, rep);
@@ -85,7 +67,7 @@ test("check 5: with location denied, the visit is saved and shows No location", 
   server,
   openPhone,
 }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithCustomers(server);
   const page = await openPhone();
   await signIn(page, rep);
   await openCustomer(page, "Corner Shop");
@@ -102,7 +84,7 @@ test("a visit opens before the fix, and shows No location after the timeout", as
   server,
   openPhone,
 }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithCustomers(server);
   const page = await openPhone();
   await installClock(page);
   await signIn(page, rep);
@@ -121,7 +103,7 @@ test("a second visit can start only after the first has ended with an outcome", 
   server,
   openPhone,
 }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithCustomers(server);
   const page = await openPhone();
   await signIn(page, rep);
   await openCustomer(page, "Corner Shop");
@@ -145,7 +127,7 @@ test("a second visit can start only after the first has ended with an outcome", 
 });
 
 test("an offline visit keeps its bar, outcome and notes across a restart", async ({ server, openPhone }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithCustomers(server);
   const page = await openPhone({ geolocation });
   await signIn(page, rep);
   await openCustomer(page, "Corner Shop");
@@ -169,7 +151,7 @@ test("an offline visit keeps its bar, outcome and notes across a restart", async
 });
 
 test("the notes of a visit that is never ended reach the server", async ({ server, openPhone }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithCustomers(server);
   const page = await openPhone();
   await signIn(page, rep);
   await openCustomer(page, "Corner Shop");
@@ -184,7 +166,7 @@ test("the notes of a visit that is never ended reach the server", async ({ serve
 });
 
 test("an order in the visit preselects Order taken", async ({ server, openPhone }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithCustomers(server);
   const page = await openPhone();
   await signIn(page, rep);
   await openCustomer(page, "Corner Shop");
@@ -196,7 +178,7 @@ test("an order in the visit preselects Order taken", async ({ server, openPhone 
 });
 
 test("Wrong shop restores the plan and keeps the draft", async ({ server, openPhone }) => {
-  const { rep, shop } = await arrangeRep(server);
+  const { rep, shop } = await createRepWithCustomers(server);
   const plan = await server.insertRecord("visits", buildVisit(rep, shop));
   const page = await openPhone({ geolocation });
   await signIn(page, rep);
@@ -219,7 +201,7 @@ test("Wrong shop restores the plan and keeps the draft", async ({ server, openPh
 });
 
 test("Wrong shop deletes an unplanned visit, offline too", async ({ server, openPhone }) => {
-  const { rep } = await arrangeRep(server);
+  const { rep } = await createRepWithCustomers(server);
   const page = await openPhone();
   await signIn(page, rep);
   await openCustomer(page, "Corner Shop");
@@ -236,7 +218,7 @@ test("Wrong shop deletes an unplanned visit, offline too", async ({ server, open
 });
 
 test("a customer without a position is offered the check-in's", async ({ server, openPhone }) => {
-  const { rep, shop } = await arrangeRep(server);
+  const { rep, shop } = await createRepWithCustomers(server);
   const page = await openPhone({ geolocation });
   await signIn(page, rep);
   await openCustomer(page, "Corner Shop");
@@ -247,66 +229,8 @@ test("a customer without a position is offered the check-in's", async ({ server,
   await expect.poll(() => server.getRecord("customers", shop.id)).toMatchObject({ lat: 52.371, lng: 4.9 });
 });
 
-test("Home starts today's plan, and the ended visit leads to the next shop", async ({
-  server,
-  openPhone,
-}) => {
-  const { rep, shop, deli } = await arrangeRep(server);
-  const plan = buildVisit(rep, shop);
-  await server.insertRecords("visits", [plan, buildVisit(rep, deli, { plan_index: 1 })]);
-  const page = await openPhone();
-  await signIn(page, rep);
-  await expect(page.getByRole("group", { name: "Planned visits" })).toContainText(/0 of 2.*Ordered today/);
-
-  await pressButton(page, "Start visit");
-  await page.getByRole("dialog").getByRole("button", { name: "Corner Shop" }).click();
-  await endVisit(page, "Not interested");
-  await page.getByRole("button", { name: "Next on today's round" }).click();
-
-  await expect(page.getByRole("heading", { name: "Mill Deli" })).toBeVisible();
-  await pressButton(page, "Back");
-  await expect(page.getByRole("group", { name: "Planned visits" })).toContainText(
-    /1 of 2.*Mill Deli.*Corner Shop.*Completed/,
-  );
-  await expect
-    .poll(() => server.listRecords("visits", ["status", "==", "completed"]))
-    .toMatchObject([{ id: plan.id }]);
-});
-
-test("Shop closed offers a new date", async ({ server, openPhone }) => {
-  const { rep, shop } = await arrangeRep(server);
-  const page = await openPhone();
-  await signIn(page, rep);
-  await openCustomer(page, "Corner Shop");
-  await startVisit(page);
-  await endVisit(page, "Shop closed");
-
-  await pressButton(page, "Plan a new date");
-  await pressButton(page, "Plan 1 visit");
-
-  await expect
-    .poll(() => server.listRecords("visits", ["status", "==", "planned"]))
-    .toMatchObject([{ customer_id: shop.id, planned_for: addDays(getDayKey(Date.now(), "UTC"), 1) }]);
-});
-
-test("Follow up offers a prefilled task", async ({ server, openPhone }) => {
-  const { rep, shop } = await arrangeRep(server);
-  const page = await openPhone();
-  await signIn(page, rep);
-  await openCustomer(page, "Corner Shop");
-  await startVisit(page);
-  await endVisit(page, "Follow up");
-
-  await pressButton(page, "Add a follow-up task");
-  await pressButton(page, "Save");
-
-  await expect
-    .poll(() => server.listRecords("tasks"))
-    .toMatchObject([{ customer_id: shop.id, title: "Follow up with Corner Shop" }]);
-});
-
 test("a manager reviews a visit's time, outcome, notes and flags", async ({ server, openPhone }) => {
-  const { rep, shop } = await arrangeRep(server);
+  const { rep, shop } = await createRepWithCustomers(server);
   await server.insertRecord(
     "visits",
     buildCompletedVisit(rep, shop, { notes: "Wants samples", check_in_distance: 1_240 }),

@@ -134,15 +134,15 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     await bundler.dispose();
     await rm(directory, { recursive: true, force: true });
   });
-  function interrupt(): void {
+  function interruptProcess(): void {
     if (!child.killed) child.kill("SIGINT");
   }
-  process.once("exit", interrupt);
+  process.once("exit", interruptProcess);
   await waitUntilReady(child, logPath);
 
   async function stop(): Promise<void> {
-    process.off("exit", interrupt);
-    interrupt();
+    process.off("exit", interruptProcess);
+    interruptProcess();
     await exit;
   }
   return { ports, logPath, stop };

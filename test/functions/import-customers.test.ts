@@ -122,10 +122,10 @@ describe("the owner column", () => {
   });
 
   test("refuses a deactivated employee", async () => {
-    const leaver = await server.createUser({ active: false });
+    const inactiveUser = await server.createUser({ active: false });
 
-    expect(await importWithOwner(leaver.email)).toMatchObject([
-      { cause: "owner_unknown", value: leaver.email },
+    expect(await importWithOwner(inactiveUser.email)).toMatchObject([
+      { cause: "owner_unknown", value: inactiveUser.email },
     ]);
   });
 

@@ -78,7 +78,7 @@ describe.each(ROLES)("the rules accept the direct write when an owner with role 
       created_by: null,
       last_visit_at: 1,
       last_order: { id: "order", submitted_at: 1, lines: [{ product_id: "tea", qty: 1, discount_pct: 2.5 }] },
-      former_owner_ids: ["leaver"],
+      former_owner_ids: ["former-owner"],
       handed_over_at: 1,
     };
     const stored = await server.insertRecord("customers", buildCustomer(owner, serverFields));
@@ -157,15 +157,13 @@ describe.each(ROLES)("the rules accept the direct write when an owner with role 
   });
 
   test.each(["Pacific/Kiritimati", "Etc/GMT+12"])("sends a finished visit in zone %s", async (timeZone) => {
-    const changes = ["2025-08-09T10:00:00Z", "2025-08-09T11:59:59Z"]
-      .map(Date.parse)
-      .map((checkInAt) =>
-        buildCreateChange("visits", {
-          ...buildCheckIn(checkInAt),
-          ...CHECK_OUT_LOG,
-          check_out_at: checkInAt + 1,
-        }),
-      );
+    const changes = ["2025-08-09T10:00:00Z", "2025-08-09T11:59:59Z"].map(Date.parse).map((checkInAt) =>
+      buildCreateChange("visits", {
+        ...buildCheckIn(checkInAt),
+        ...CHECK_OUT_LOG,
+        check_out_at: checkInAt + 1,
+      }),
+    );
 
     const results = await Promise.all(changes.map((change) => client.commitChange(change, timeZone)));
 

@@ -1,18 +1,16 @@
-import { range } from "es-toolkit";
 import { setUpTestServer } from "../support/jest-server";
 import {
   buildCompletedVisit,
   buildCustomer,
   buildDeletionRequest,
-  buildLine,
   buildMessage,
   buildOrder,
-  buildProduct,
   buildProfile,
   buildTask,
   buildVisit,
 } from "../support/records";
 import { setUpRulesClients } from "../support/rules-client";
+import { INVALID_FIELDS, INVALID_METADATA } from "./invalid-fields";
 import {
   DAY_MS,
   getDayKey,
@@ -36,89 +34,6 @@ beforeEach(async () => {
   customer = await server.insertRecord("customers", buildCustomer(rep));
   client = connectAs(rep);
 });
-
-const LONG_NAME = "x".repeat(LIMITS.nameLength + 1);
-const LONG_NOTES = "x".repeat(LIMITS.notesLength + 1);
-
-const INVALID_METADATA = [
-  { id: "other" },
-  { team_id: "south" },
-  { team_id: null },
-  { created_by: "other" },
-  { created_by: null },
-  { former_owner_ids: ["other"] },
-  { handed_over_at: 1 },
-  { updated_at: Date.now() + HOUR_MS },
-  { revision: 7 },
-  { synced_at: new Date(0) },
-  { unknown_field: true },
-];
-
-const INVALID_FIELDS = {
-  customers: [
-    { owner_id: "other" },
-    { name: " " },
-    { name: LONG_NAME },
-    { type: "vip" },
-    { phone: "+123", phone_key: "00123" },
-    { phone_key: "1234567" },
-    { address: "x".repeat(LIMITS.addressLength + 1) },
-    { lat: 91 },
-    { lng: "4" },
-    { notes: LONG_NOTES },
-    { code: "C-1" },
-    { code_key: "c-1" },
-    { last_visit_at: 1 },
-    { last_order: {} },
-    { deleted_at: 1 },
-  ],
-  tasks: [
-    { assignee_id: "other" },
-    { title: "" },
-    { title: LONG_NAME },
-    { notes: LONG_NOTES },
-    { due_at: "today" },
-    { status: "archived" },
-    { completed_at: 1 },
-    { day: "2027-01-01" },
-    { customer_name: "Unlinked" },
-  ],
-  visits: [
-    { rep_id: "other" },
-    { status: "missed" },
-    { status: "completed" },
-    { day: "2020-01-01" },
-    { planned_for: "a/b", day: "a/b" },
-    { planned_for: null, day: null },
-    { customer_name: "Other" },
-    { check_in_at: 1 },
-    { check_out_lat: 91 },
-    { auto_closed: true },
-    { location_missing: true },
-    { outcome: "great" },
-    { notes: LONG_NOTES },
-  ],
-  orders: [
-    { rep_id: "other" },
-    ...ORDER_STATUSES.slice(1).map((status) => ({ status })),
-    { customer_name: "Other" },
-    { lines: [] },
-    { lines: range(LIMITS.orderLineCount + 1).map(() => buildLine(buildProduct())) },
-    { total: 1.5 },
-    { number: "ORD-202701-0001" },
-    { submitted_at: 1 },
-    { day: "2027-01-01" },
-    { mistake_note: "Wrong" },
-    { decided_by: "other" },
-    { decided_at: 1 },
-    { reject_reason: "Wrong" },
-    { delivered_at: 1 },
-    { external_ref: "ERP-1" },
-    { sync_state: "synced" },
-    { sync_attempt_count: 1 },
-    { next_attempt_at: 1 },
-  ],
-};
 
 /** The entries of `overridesList` with which the rules accept `record`. */
 async function filterAccepted(collection, record, overridesList) {

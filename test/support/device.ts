@@ -1,6 +1,9 @@
 import { sumBy } from "es-toolkit";
-import { MAX_STORAGE_ROW_BYTES, STORAGE_CAPACITY_MB } from "@/constants/storage";
+import { STORAGE_CAPACITY_MB } from "@/constants/storage";
 import type { KeyValueStorage, NetworkMonitor, NetworkStatus } from "@/services/types";
+
+/** Android writes a larger AsyncStorage row without an error, but cannot read it back. */
+const MAX_STORAGE_ROW_BYTES = 2_000_000;
 
 /** AsyncStorage as Android implements it: UTF-8 rows, a readable size per row and a total capacity. */
 export class AndroidStorage implements KeyValueStorage {

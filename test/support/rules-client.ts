@@ -31,12 +31,12 @@ import {
   type RecordTransaction,
 } from "@domain";
 
-export type Verdict = "allowed" | "denied";
+export type AccessResult = "allowed" | "denied";
 
 /** `overrides` replaces fields of the encoded document. */
 type Write = [collection: Collection, record: Records[Collection], overrides?: object];
 
-async function getVerdict(request: Promise<unknown>): Promise<Verdict> {
+async function getAccessResult(request: Promise<unknown>): Promise<AccessResult> {
   try {
     await request;
     return "allowed";
@@ -61,12 +61,12 @@ export class RulesClient {
   }
 
   tryGet(collectionName: string, id: string) {
-    return getVerdict(getDoc(doc(this.firestore, collectionName, id)));
+    return getAccessResult(getDoc(doc(this.firestore, collectionName, id)));
   }
 
   tryList<C extends Collection>(collectionName: C, filters: Filter<C>[] = []) {
     const constraints = filters.map(([field, operator, value]) => where(field, operator, value));
-    return getVerdict(getDocs(query(collection(this.firestore, collectionName), ...constraints)));
+    return getAccessResult(getDocs(query(collection(this.firestore, collectionName), ...constraints)));
   }
 
   trySet(...write: Write) {
@@ -79,11 +79,11 @@ export class RulesClient {
       const document = { ...buildDocument(collectionName, record), ...overrides };
       batch.set(doc(this.firestore, collectionName, record.id), document);
     }
-    return getVerdict(batch.commit());
+    return getAccessResult(batch.commit());
   }
 
   tryDelete(collectionName: string, id: string) {
-    return getVerdict(deleteDoc(doc(this.firestore, collectionName, id)));
+    return getAccessResult(deleteDoc(doc(this.firestore, collectionName, id)));
   }
 
   /** The phone's direct write, without its fallback to the callable. */

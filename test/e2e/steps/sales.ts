@@ -14,6 +14,11 @@ export async function addCustomer(page: Page, name: string, phone: string) {
   await expect(page.getByRole("button", { name })).toBeVisible();
 }
 
+export async function openCustomer(page: Page, name: string) {
+  await openTab(page, "Customers");
+  await page.getByRole("button", { name }).click();
+}
+
 export async function addProducts(page: Page, ...productNames: string[]) {
   await pressButton(page, "Add products");
   for (const name of productNames) await page.getByRole("checkbox", { name }).click();

@@ -32,6 +32,12 @@ export async function restartApp(page: Page, path = "/"): Promise<void> {
   await page.goto(path);
 }
 
+export async function signInAtPath(page: Page, user: Credentials, path: string): Promise<Page> {
+  await signIn(page, user);
+  await restartApp(page, path);
+  return page;
+}
+
 async function setConditions(page: Page, conditions: Partial<Conditions>): Promise<void> {
   await page.evaluate((items) => {
     Object.assign(sessionStorage, items);

@@ -131,9 +131,9 @@ describe("handOverCustomers", () => {
   });
 
   test("refuses a deactivated recipient", async () => {
-    const leaver = await server.createUser({ active: false });
+    const inactiveUser = await server.createUser({ active: false });
 
-    await expect(callHandover({ recipient_id: leaver.id })).rejects.toMatchObject({
+    await expect(callHandover({ recipient_id: inactiveUser.id })).rejects.toMatchObject({
       reason: "owner_unavailable",
     });
   });

@@ -1,4 +1,5 @@
-import { addMonths, getDayKey, getMonthKey, getTargetId } from "@domain";
+import { getTargetId } from "@domain";
+import { getRelativeMonth } from "../../support/dates";
 import { setUpTestServer } from "../../support/jest-server";
 import { buildCustomer, buildOrder, buildTask, buildVisit } from "../../support/records";
 
@@ -100,7 +101,7 @@ describe("a change of team", () => {
   });
 
   test("moves current and future targets, but not past ones", async () => {
-    const months = [-1, 0, 1].map((offset) => addMonths(getMonthKey(getDayKey(Date.now(), "UTC")), offset));
+    const months = [-1, 0, 1].map((offset) => getRelativeMonth(offset));
     await server.insertRecords(
       "targets",
       months.map((month) => ({

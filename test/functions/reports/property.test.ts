@@ -51,24 +51,24 @@ const scenarios = fc.sample(fc.array(stepArbitrary, { minLength: STEP_COUNT, max
 
 const server = setUpServerWithoutTriggers();
 
-async function assertHomeSums({ reader, request: { actor, filter } }, recount) {
+async function assertHomeSums({ reader, request: { actor, filter } }, countExpected) {
   const { records: figures } = await reader.fetchRecords(buildFiguresQuery(actor, filter, filter));
-  expect(sumFigures(figures, filter)).toEqual(recount().totals);
+  expect(sumFigures(figures, filter)).toEqual(countExpected().totals);
 }
 
-async function assertReport({ reader, request }, recount) {
+async function assertReport({ reader, request }, countExpected) {
   const { rows, total } = await fetchReport(reader, request);
   for (const row of [{ id: undefined, ...total }, ...rows]) {
-    const { totals, overdueTaskCount } = recount(row.id);
+    const { totals, overdueTaskCount } = countExpected(row.id);
     expect(row).toMatchObject({ totals, overdueTaskCount });
   }
 }
 
-async function assertSummaryCsv(options, recount) {
+async function assertSummaryCsv(options, countExpected) {
   const rows = parseCsv(await exportCsv("summary", options));
-  expect(sumBy(rows, (row) => Number(row.allVisits))).toBe(recount().visitCount);
+  expect(sumBy(rows, (row) => Number(row.allVisits))).toBe(countExpected().visitCount);
   for (const row of rows) {
-    const { totals, averageMinutes, overdueTaskCount } = recount(row.rep);
+    const { totals, averageMinutes, overdueTaskCount } = countExpected(row.rep);
     expect(row).toMatchObject({
       approvedOrders: totals.approved_order_count,
       approvedAmount: totals.approved_amount / 100,
@@ -89,8 +89,8 @@ async function assertSummaryCsv(options, recount) {
   }
 }
 
-async function assertRecordCsvs(options, recount) {
-  const { totals, visitCount } = recount();
+async function assertRecordCsvs(options, countExpected) {
+  const { totals, visitCount } = countExpected();
   const lines = parseCsv(await exportCsv("orders", options));
   const sumCents = (...statuses) =>
     sumBy(lines, ({ status, lineTotal }) =>
@@ -121,12 +121,12 @@ test.each(scenarios.map((steps) => ({ steps })))(
     expect(Object.values(records)).not.toContainEqual([]);
     for (const filter of FILTERS) {
       const options = await buildExportOptions(server, simulation.admin, filter, simulation.now);
-      const recount = (ownerId?: string) =>
+      const countExpected = (ownerId?: string) =>
         recountRecords(records, ownerId ? { ...filter, ownerId } : filter, simulation.now);
-      await assertHomeSums(options, recount);
-      await assertReport(options, recount);
-      await assertSummaryCsv(options, recount);
-      await assertRecordCsvs(options, recount);
+      await assertHomeSums(options, countExpected);
+      await assertReport(options, countExpected);
+      await assertSummaryCsv(options, countExpected);
+      await assertRecordCsvs(options, countExpected);
     }
   },
 );
