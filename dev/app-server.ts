@@ -9,7 +9,7 @@ import { SETTINGS_FILE_NAME, type DevSettings } from "./settings";
 const SETTINGS_PATH = path.join(__dirname, "public", SETTINGS_FILE_NAME);
 const START_TIMEOUT_MS = 120_000;
 
-export interface AppServer {
+interface AppServer {
   url: string;
   /** Resolves when Expo exits, for any reason. */
   exit: Promise<void>;

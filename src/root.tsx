@@ -14,7 +14,7 @@ import { SignedOutNavigator } from "@/navigation/signed-out-navigator";
 import type { Services } from "@/services/types";
 import { Session } from "@/session/session";
 
-export interface RootProps {
+interface RootProps {
   services: Services;
   firebase: FirebaseConnection;
 }

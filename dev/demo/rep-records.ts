@@ -19,7 +19,7 @@ import { generateVisits } from "./visits";
 /** Every fourth rep has a visit in progress. */
 const VISITING_REP_INTERVAL = 4;
 
-export interface RepRecords {
+interface RepRecords {
   customers: Customer[];
   visits: Visit[];
   orders: SubmittedOrder[];

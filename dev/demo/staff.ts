@@ -15,7 +15,7 @@ const LAST_NAMES =
   );
 const TEAM_NAMES = ["North", "South", "East", "West"];
 
-export interface SalesTeam {
+interface SalesTeam {
   team: Team;
   manager: Profile;
   reps: Profile[];

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type SyntheticEvent } from "react";
 
 /** A link with this `target` opens in the phone. */
-export const PHONE_FRAME_NAME = "phone";
+const PHONE_FRAME_NAME = "phone";
 
 /** Keeps the frame's URL in the address bar, so that a reload or a copied link opens the same screen. */
 function mirrorFrameUrl(event: SyntheticEvent<HTMLIFrameElement>): void {

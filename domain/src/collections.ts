@@ -15,7 +15,7 @@ import type { Visit, VisitLock } from "./records/visit";
 import { buildSearchKeys, foldText } from "./search";
 
 /** Marks a deleted record's id, so that a replayed "create" cannot restore the record. */
-export interface Tombstone {
+interface Tombstone {
   id: string;
   deleted_at: Instant;
 }

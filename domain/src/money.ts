@@ -4,7 +4,7 @@ import { LIMITS } from "./limits";
 /** A whole number of hundredths of the company's currency. */
 export type Cents = number;
 
-export interface PriceableLine {
+interface PriceableLine {
   qty: number;
   unit_price: Cents;
   discount_pct: number;
@@ -16,7 +16,7 @@ export interface OrderTotals {
   total: Cents;
 }
 
-export interface PricedOrder<Line> extends OrderTotals {
+interface PricedOrder<Line> extends OrderTotals {
   lines: (Line & { line_total: Cents })[];
 }
 
@@ -38,7 +38,7 @@ export function priceOrder<Line extends PriceableLine>(lines: readonly Line[]): 
 }
 
 export type AmountProblem = "amount_invalid" | "amount_ambiguous" | "amount_too_large";
-export type AmountReading = { cents: Cents } | { problem: AmountProblem };
+type AmountReading = { cents: Cents } | { problem: AmountProblem };
 
 const CURRENCY_MARK = /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})|(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})$/gu;
 const CURRENCY_ABBREVIATION = /^(?:Bs|Fr|kr|RM|Rp|Rs|S\/)\.?|(?:Bs|Ft|Kč|kr|lei|zł)\.?$/;

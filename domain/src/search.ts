@@ -1,7 +1,7 @@
 import { maxBy, range, uniq } from "es-toolkit";
 import { getPhoneKey, stripPhonePunctuation } from "./phone";
 
-export interface Searchable {
+interface Searchable {
   name: string;
   phone?: string;
 }

@@ -2,7 +2,7 @@ import { memoize } from "es-toolkit";
 import { DAY_MS, getDayKey, type DayKey, type Instant } from "./calendar";
 
 /** A date and a time of day with no time zone. */
-export interface WallTime {
+interface WallTime {
   day: DayKey;
   /** "HH:mm" */
   time: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { createStore } from "zustand";
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message?: string;
   content?: ReactNode;

@@ -19,7 +19,7 @@ const REPORTED_FAILURE_COUNT = 5;
 /** These concern the account, not the change, which can still succeed later. */
 const TEMPORARY_REFUSALS: readonly RefusalReason[] = ["stale_token", "account_inactive"];
 
-export interface SenderOptions {
+interface SenderOptions {
   outbox: Outbox;
   sendChange: (change: Change, ownerId: string) => Promise<ChangeResult>;
   /** Awaited before each attempt. A rejection counts as a failed attempt. */

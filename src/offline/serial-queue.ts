@@ -1,6 +1,6 @@
 import { limitAsync } from "es-toolkit";
 
-export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs the tasks passed to it one at a time, in order. */
 export function createSerialQueue(): SerialQueue {

@@ -21,12 +21,12 @@ export interface Account {
 }
 
 /** Why the session ended without the user asking. */
-export interface SessionEnd {
+interface SessionEnd {
   reason: "deactivated" | "expired";
   unsentCount: number;
 }
 
-export type SessionState =
+type SessionState =
   | { status: "signed_out"; end: SessionEnd | null }
   | { status: "signed_in"; account: Account; workspace: Workspace };
 

@@ -10,7 +10,7 @@ import { AndroidStorage } from "../support/device";
 import { MemoryStore } from "../support/memory-store";
 import { buildProfile } from "../support/records";
 
-export interface RequestFault {
+interface RequestFault {
   outcome: "delivered" | "request_dropped" | "reply_lost";
   latencyMs: number;
 }

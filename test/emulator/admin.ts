@@ -13,7 +13,7 @@ import {
 
 const CLEAR_RETRY_COUNT = 5;
 
-export interface AdminConnection {
+interface AdminConnection {
   database: Firestore;
   auth: Auth;
   close: () => Promise<void>;

@@ -8,7 +8,7 @@ interface IndexField {
   arrayConfig?: string;
 }
 
-export interface Index {
+interface Index {
   collectionGroup: string;
   /** The fields compared for equality, then the one field that is sorted or compared by range. */
   fields: IndexField[];

@@ -16,7 +16,7 @@ export const LOCAL_DIRECTORY = path.join(PROJECT_DIRECTORY, ".local");
 const READY_MESSAGE = "All emulators ready";
 const POLL_INTERVAL_MS = 200;
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   /** The suite's log directory under `LOCAL_DIRECTORY`. Suites with different names can run concurrently. */
   name: string;
   emulators?: ("auth" | "firestore" | "functions")[];

@@ -14,7 +14,7 @@ const DENIAL_REASONS = [
   "owner_unavailable",
 ];
 
-export interface CallableRow {
+interface CallableRow {
   name: CallableName;
   /** Distinguishes several rows of one callable. */
   variant?: string;

@@ -16,7 +16,7 @@ export function parseCsv(text: string) {
 }
 
 /** Reads with the Admin SDK, for the database without triggers, to which no phone can connect. */
-export function createServerReader({ database }: TestServer): RecordReader {
+function createServerReader({ database }: TestServer): RecordReader {
   return {
     async fetchRecords(recordQuery, afterRecord) {
       let query = buildQuery(database, recordQuery);

@@ -31,7 +31,7 @@ import {
   type RecordTransaction,
 } from "@domain";
 
-export type AccessResult = "allowed" | "denied";
+type AccessResult = "allowed" | "denied";
 
 /** `overrides` replaces fields of the encoded document. */
 type Write = [collection: Collection, record: Records[Collection], overrides?: object];
@@ -51,7 +51,7 @@ function buildDocument(collectionName: Collection, record: Records[Collection]) 
 }
 
 /** One user's access to Firestore, subject to the rules. */
-export class RulesClient {
+class RulesClient {
   private readonly firestore: Firestore;
   private readonly actor: Actor | null;
 

@@ -9,7 +9,6 @@ export const userFieldsSchema = z
     path: ["team_id"],
     error: "team_required",
   });
-export type UserFields = z.infer<typeof userFieldsSchema>;
 
 export const newUserSchema = userFieldsSchema.safeExtend({ email: emailSchema });
 export type NewUser = z.infer<typeof newUserSchema>;
@@ -26,6 +25,10 @@ export function getUserStatus({ anonymized, active, invitation }: Profile): User
 /** True from the creation of an account until its first sign-in or its deactivation. */
 export function isInvited({ active, invitation }: Profile): boolean {
   return active && invitation !== "accepted";
+}
+
+export function isActiveRep({ active, role }: Profile): boolean {
+  return active && role === "rep";
 }
 
 export function isActiveAdmin({ active, role }: Profile): boolean {

@@ -3,7 +3,7 @@ import { OWNER_FIELDS } from "../collections";
 import { idSchema } from "../fields";
 import type { Change, EditableCollection } from "./change";
 
-export interface References {
+interface References {
   customerId: string | undefined;
   ownerId: string | undefined;
 }

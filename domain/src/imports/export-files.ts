@@ -5,7 +5,7 @@ import type { ProblemRow } from "./report";
 import type { ImportField, ImportKind, ImportProblem } from "./rows";
 import type { TableRow } from "./table";
 
-export interface ProblemTexts {
+interface ProblemTexts {
   lineHeader: string;
   problemHeader: string;
   describeProblem: (problem: ImportProblem) => string;

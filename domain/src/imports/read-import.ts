@@ -11,14 +11,14 @@ import { getMatchKeys } from "./match-keys";
 import type { CellProblemCause, ImportField, ImportKind, ImportProblem, ImportRow } from "./rows";
 import { readImportTable, type TableRow } from "./table";
 
-export interface ImportReading {
+interface ImportReading {
   /** The rows that have no problem. */
   rows: ImportRow[];
   /** Sorted by line. A line has one problem for each refused cell. */
   problems: ImportProblem[];
 }
 
-export interface ImportOptions {
+interface ImportOptions {
   /** Replaces the mapping that is guessed from the header. */
   columns?: ColumnMapping;
 }

@@ -9,7 +9,7 @@ export const IMPORT_KINDS = ["products", "customers", "users"] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 /** A value is absent when the file lacks its column or the cell is empty. An absent value erases nothing. */
-export const importValuesSchema = z
+const importValuesSchema = z
   .object({
     ...productFieldsSchema.shape,
     ...customerFieldsSchema.omit({ lat: true, lng: true, owner_id: true }).shape,
@@ -23,7 +23,7 @@ export const importValuesSchema = z
     team: nameSchema,
   })
   .partial();
-export type ImportValues = z.infer<typeof importValuesSchema>;
+type ImportValues = z.infer<typeof importValuesSchema>;
 
 /** What a column can hold. `first_name` and `last_name` are joined into `full_name`. */
 export type ImportField = keyof ImportValues | "first_name" | "last_name";
@@ -72,7 +72,7 @@ type RowProblemCause =
   | "own_account";
 
 /** Each cause is a key under `imports.problems` or `validation` in the locales. */
-export type ImportProblemCause = FileProblemCause | CellProblemCause | RowProblemCause;
+type ImportProblemCause = FileProblemCause | CellProblemCause | RowProblemCause;
 
 export interface ImportProblem {
   line: number;

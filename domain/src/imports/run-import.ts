@@ -4,7 +4,7 @@ import { getPrimaryKey } from "./match-keys";
 import { isWriteOutcome } from "./report";
 import type { ImportKind, ImportRow, RowOutcome } from "./rows";
 
-export interface ImportProgress {
+interface ImportProgress {
   /** The outcomes of the rows that the server has confirmed so far. */
   outcomes: readonly RowOutcome[];
   rowCount: number;

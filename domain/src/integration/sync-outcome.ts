@@ -2,7 +2,7 @@ import type { SyncEvent } from "../records/order";
 
 export const SYNC_TIMEOUT_CODE = "TIMEOUT";
 
-export type SyncOutcome =
+type SyncOutcome =
   | "accepted"
   | "redirected"
   | "unauthorized"

@@ -1,8 +1,8 @@
 import type { Message } from "../records/message";
 
-export type SendAttempt = Pick<Message, "id" | "body">;
+type SendAttempt = Pick<Message, "id" | "body">;
 
-export interface MessageDraft {
+interface MessageDraft {
   text: string;
   /** The last attempt to send, until it is known to have been stored. */
   attempt: SendAttempt | null;

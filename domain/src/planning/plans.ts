@@ -9,13 +9,13 @@ import type { Visit } from "../records/visit";
 
 export const DAYS_PER_WEEK = 7;
 
-export interface PlanRequest {
+interface PlanRequest {
   customer_id: string;
   rep_id: string;
   day: DayKey;
 }
 
-export interface PlanSlot {
+interface PlanSlot {
   planned_for: DayKey;
   plan_index: number;
 }

@@ -23,7 +23,7 @@ export interface CsvContext<Column extends string = never> {
 }
 
 /** The cells of one row by column. Null and undefined become empty cells. */
-export type CsvCells<Column extends string> = Record<Column, string | number | null | undefined>;
+type CsvCells<Column extends string> = Record<Column, string | number | null | undefined>;
 
 export interface CsvTable<Item, Column extends string> {
   columns: readonly Column[];

@@ -11,7 +11,7 @@ import {
 import { LIMITS } from "../limits";
 
 export const RANGE_PRESETS = ["today", "thisWeek", "thisMonth", "lastMonth", "lastWeek", "thisYear"] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+type RangePreset = (typeof RANGE_PRESETS)[number];
 
 /** A preset follows the calendar, whereas a range is fixed. */
 export type ReportPeriod = RangePreset | DayRange;

@@ -1,4 +1,5 @@
 import { keyBy, sumBy, uniq } from "es-toolkit";
+import { isActiveRep } from "../accounts/user";
 import type { DayRange } from "../calendar";
 import { getTargetProgress } from "../insights/pace";
 import { summarizeReps } from "../insights/rep-summaries";
@@ -32,7 +33,7 @@ export interface Report {
   total: ReportMeasures;
 }
 
-export interface ReportSources {
+interface ReportSources {
   /** The result of `listPeopleInScope`. */
   people: readonly Profile[];
   figures: readonly Figures[];
@@ -69,7 +70,7 @@ function sumRows(rows: readonly ReportRow[]): ReportMeasures {
 export function buildReport(sources: ReportSources, dayRange: DayRange): Report {
   const { people, figures, targets, overdueTaskCounts } = sources;
   const targetsByRep = keyBy(targets, (target) => target.rep_id);
-  const activeRepIds = people.filter(({ role, active }) => role === "rep" && active).map(({ id }) => id);
+  const activeRepIds = people.filter(isActiveRep).map(({ id }) => id);
   const repIds = uniq([...activeRepIds, ...Object.keys(targetsByRep), ...Object.keys(overdueTaskCounts)]);
   const rows = summarizeReps(figures, dayRange, repIds).map(({ id, totals }) => ({
     id,

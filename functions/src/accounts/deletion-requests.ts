@@ -1,5 +1,5 @@
 import type { CallableHandler } from "../lib/context";
-import { buildUpdate, getRecord, getReference } from "../lib/records";
+import { getRecord, updateRecord } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { anonymizeUser } from "./anonymize";
 import { buildOpenDeletionRequest, RefusalError } from "@domain";
@@ -39,7 +39,5 @@ export const completeDeletionRequest: CallableHandler<"completeDeletionRequest">
   if (request?.status !== "open") throw new RefusalError("request_not_open");
 
   await anonymizeUser(context, user_id);
-  await getReference(database, "deletionRequests", user_id).update(
-    buildUpdate<"deletionRequests">({ status: "done", resolved_at: now, note: "" }),
-  );
+  await updateRecord(database, "deletionRequests", user_id, { status: "done", resolved_at: now, note: "" });
 };

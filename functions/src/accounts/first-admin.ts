@@ -1,4 +1,4 @@
-import { buildUpdate, getReference } from "../lib/records";
+import { updateRecord } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { createAccount } from "./create-account";
 import { ADMINS_QUERY, type AccountStores } from "./profiles";
@@ -23,6 +23,6 @@ export async function createFirstAdmin(
 
   const { id } = await createAccount(stores, { ...admin, role: "admin", team_id: null }, Date.now());
   const passwordLink = await stores.auth.generatePasswordResetLink(admin.email);
-  await getReference(stores.database, "profiles", id).update(buildUpdate<"profiles">({ invitation: "sent" }));
+  await updateRecord(stores.database, "profiles", id, { invitation: "sent" });
   return passwordLink;
 }

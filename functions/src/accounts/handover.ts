@@ -1,6 +1,6 @@
 import type { CallableHandler, CallContext } from "../lib/context";
 import { updateRecords } from "../lib/bulk-update";
-import { buildUpdate, getReference } from "../lib/records";
+import { updateRecord } from "../lib/records";
 import { requireProfile } from "./profiles";
 import { syncWorkTeam } from "./team-change";
 import {
@@ -69,6 +69,6 @@ export const handOverCustomers: CallableHandler<"handOverCustomers"> = async (in
   const { team_id: currentTeamId } = await requireProfile(database, recipient.id);
   if (currentTeamId !== recipient.team_id) await syncWorkTeam(context, recipient.id);
   // A listener cannot see records leave, so this write tells the owner's phone to recount its customers.
-  await getReference(database, "profiles", owner.id).update(buildUpdate({}));
+  await updateRecord(database, "profiles", owner.id, {});
   return counts;
 };

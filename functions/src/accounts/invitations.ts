@@ -10,10 +10,7 @@ import { isInvited, newUserSchema, RefusalError, type InvitationCounts, type Pro
 const CONCURRENT_EMAIL_COUNT = 10;
 
 /** Has Firebase mail a password link. Resolves to false, leaving the profile unchanged, when that fails. */
-export async function sendInvitation(
-  dependencies: ServerDependencies,
-  { id, email }: Profile,
-): Promise<boolean> {
+async function sendInvitation(dependencies: ServerDependencies, { id, email }: Profile): Promise<boolean> {
   // An interrupted `createAccount` leaves a profile whose Auth user has no claims.
   await syncAuthUser(dependencies, id);
   try {

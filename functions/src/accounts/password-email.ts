@@ -2,7 +2,7 @@ import { SECOND_MS } from "@domain";
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-export interface IdentityToolkitSettings {
+interface IdentityToolkitSettings {
   baseUrl: string;
   apiKey: string;
 }

@@ -1,7 +1,7 @@
 import { compact, uniq } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 import type { CallableHandler } from "../lib/context";
-import { buildUpdate, getReference, queryRecords } from "../lib/records";
+import { queryRecords, updateRecord } from "../lib/records";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
 import { foldText, OWNER_FIELDS, RefusalError, type OwnedCollection, type Profile } from "@domain";
 
@@ -26,9 +26,7 @@ export async function syncTeamManagers(database: Firestore, profiles: readonly P
       ],
       limit: 1,
     });
-    await getReference(database, "teams", teamId).update(
-      buildUpdate<"teams">({ manager_id: manager?.id ?? null }),
-    );
+    await updateRecord(database, "teams", teamId, { manager_id: manager?.id ?? null });
   }
 }
 

@@ -1,8 +1,8 @@
 import { isNotNil, maxBy, pickBy } from "es-toolkit";
 import type { Query, Timestamp } from "firebase-admin/firestore";
+import { decodeQuerySnapshot } from "../lib/records";
 import {
   countTotals,
-  decodeRecord,
   getFiguresId,
   getMonthKey,
   getOwnership,
@@ -74,9 +74,9 @@ export async function queryCountedRecords(
   const [orders, visits, tasks] = snapshots;
   return {
     records: {
-      orders: orders.docs.map((document) => decodeRecord<"orders">(document.data())),
-      visits: visits.docs.map((document) => decodeRecord<"visits">(document.data())),
-      tasks: tasks.docs.map((document) => decodeRecord<"tasks">(document.data())),
+      orders: decodeQuerySnapshot<"orders">(orders),
+      visits: decodeQuerySnapshot<"visits">(visits),
+      tasks: decodeQuerySnapshot<"tasks">(tasks),
     },
     readTime: Math.min(...snapshots.map((snapshot) => toMicroseconds(snapshot.readTime))),
   };

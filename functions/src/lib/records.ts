@@ -4,6 +4,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
   type Query,
+  type QuerySnapshot,
 } from "firebase-admin/firestore";
 import {
   COMPANY_ID,
@@ -23,6 +24,10 @@ export function getReference(database: Firestore, collection: Collection, id: st
 export function decodeSnapshot<C extends Collection>(snapshot: DocumentSnapshot): Records[C] | null {
   const data = snapshot.data();
   return data ? decodeRecord<C>(data) : null;
+}
+
+export function decodeQuerySnapshot<C extends Collection>(snapshot: QuerySnapshot): Records[C][] {
+  return snapshot.docs.map((document) => decodeRecord<C>(document.data()));
 }
 
 /** The data for `set`. Every write stamps `synced_at`, by which phones find the records that changed. */
@@ -57,8 +62,16 @@ export async function queryRecords<C extends Collection>(
   database: Firestore,
   query: RecordQuery<C>,
 ): Promise<Records[C][]> {
-  const snapshot = await buildQuery(database, query).get();
-  return snapshot.docs.map((document) => decodeRecord<C>(document.data()));
+  return decodeQuerySnapshot<C>(await buildQuery(database, query).get());
+}
+
+export async function updateRecord<C extends Collection>(
+  database: Firestore,
+  collection: C,
+  id: string,
+  fields: Partial<Records[C]>,
+): Promise<void> {
+  await getReference(database, collection, id).update(buildUpdate(fields));
 }
 
 export async function getCompany(database: Firestore): Promise<Company> {

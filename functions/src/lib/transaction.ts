@@ -1,12 +1,13 @@
 import type { Firestore, Transaction } from "firebase-admin/firestore";
-import { buildDocument, buildQuery, buildUpdate, decodeSnapshot, getReference } from "./records";
 import {
-  decodeRecord,
-  type Collection,
-  type RecordQuery,
-  type Records,
-  type RecordTransaction,
-} from "@domain";
+  buildDocument,
+  buildQuery,
+  buildUpdate,
+  decodeQuerySnapshot,
+  decodeSnapshot,
+  getReference,
+} from "./records";
+import type { Collection, RecordQuery, Records, RecordTransaction } from "@domain";
 
 export interface ServerTransaction extends RecordTransaction {
   queryRecords<C extends Collection>(query: RecordQuery<C>): Promise<Records[C][]>;
@@ -22,8 +23,7 @@ function wrapTransaction(database: Firestore, native: Transaction): ServerTransa
       return decodeSnapshot<C>(await native.get(getReference(database, collection, id)));
     },
     async queryRecords<C extends Collection>(query: RecordQuery<C>) {
-      const snapshot = await native.get(buildQuery(database, query));
-      return snapshot.docs.map((document) => decodeRecord<C>(document.data()));
+      return decodeQuerySnapshot<C>(await native.get(buildQuery(database, query)));
     },
     setRecord(collection, record) {
       native.set(getReference(database, collection, record.id), buildDocument(collection, record));

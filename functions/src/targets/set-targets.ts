@@ -1,7 +1,7 @@
 import { mapAsync } from "es-toolkit";
 import type { CallableHandler } from "../lib/context";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
-import { getTargetId, RefusalError, type Target } from "@domain";
+import { getTargetId, isActiveRep, RefusalError, type Target } from "@domain";
 
 /** An existing target keeps its team, so that correcting an earlier month does not move it after its rep. */
 async function buildTarget(
@@ -13,7 +13,7 @@ async function buildTarget(
   if (current) return { ...current, ...fields };
 
   const profile = await transaction.getRecord("profiles", fields.rep_id);
-  if (!profile?.active || profile.role !== "rep") throw new RefusalError("owner_unavailable");
+  if (!profile || !isActiveRep(profile)) throw new RefusalError("owner_unavailable");
   return { id, team_id: profile.team_id, ...fields };
 }
 

@@ -11,7 +11,7 @@ import {
 } from "@domain";
 
 /** `ImportSettings` as the fields hold it: every value is text, and is empty when nothing is chosen. */
-export type SettingsValues = Record<keyof ImportSettings, Record<string, string>>;
+type SettingsValues = Record<keyof ImportSettings, Record<string, string>>;
 export type SettingsControl = Control<SettingsValues, unknown, ImportSettings>;
 
 const filledValuesSchema = z

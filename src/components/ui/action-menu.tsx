@@ -9,7 +9,7 @@ import { Sheet } from "./sheet";
 import type { Action } from "@/hooks/use-action";
 import { useDisclosure } from "@/hooks/use-disclosure";
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   icon: IconGlyph;
   isDestructive?: boolean;

@@ -23,7 +23,7 @@ export interface DateSelectProps {
 }
 
 /** The platform's picker, open while it is mounted. */
-export function DateDialog({
+function DateDialog({
   label,
   mode,
   value,

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import type { Tone } from "@/constants/colors";
 import { mergeClasses } from "@/lib/merge-classes";
 
-export interface ProgressSegment {
+interface ProgressSegment {
   /** The share of the bar, from 0 to 1. */
   fraction: number;
   tone?: Tone;

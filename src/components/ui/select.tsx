@@ -50,7 +50,7 @@ function SearchableOptions<Value extends string>({
   );
 }
 
-export interface SelectProps<Value extends string> {
+interface SelectProps<Value extends string> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | null | undefined;

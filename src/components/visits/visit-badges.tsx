@@ -6,7 +6,7 @@ import { Badge } from "@/components/ui/badge";
 import type { Tone } from "@/constants/colors";
 import { useVisitFlags } from "@/hooks/visits/use-visit-flags";
 
-export const VISIT_STATUS_TONES: Record<VisitStatus, Tone> = {
+const VISIT_STATUS_TONES: Record<VisitStatus, Tone> = {
   planned: "neutral",
   in_progress: "info",
   completed: "success",

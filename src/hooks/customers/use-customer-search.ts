@@ -15,7 +15,7 @@ import {
 
 const SERVER_SEARCH_DELAY_MS = 300;
 
-export interface CustomerSearch {
+interface CustomerSearch {
   /** Undefined for every customer that the user may read. */
   ownerId: string | undefined;
   searchText: string;

@@ -5,7 +5,7 @@ import type { OrderFormValues } from "@domain";
 
 const FORM_KEY_PREFIX = "order/";
 
-export interface UnfinishedOrder {
+interface UnfinishedOrder {
   formKey: string;
   params: OrderFormParams;
   values: OrderFormValues;

@@ -1,5 +1,12 @@
 import { sortBy } from "es-toolkit";
-import { foldText, getTargetAmounts, type MonthKey, type Profile, type TargetAmounts } from "@domain";
+import {
+  foldText,
+  getTargetAmounts,
+  isActiveRep,
+  type MonthKey,
+  type Profile,
+  type TargetAmounts,
+} from "@domain";
 import { combineQueryStates, type QueryState } from "@/lib/query-state";
 import { useWorkingSet } from "../data/use-working-set";
 import { useTargets } from "./use-targets";
@@ -17,9 +24,7 @@ export function useEditableTargets(month: MonthKey): QueryState<EditableTargets>
     return combineQueryStates<EditableTargets>([profiles, targets], undefined);
 
   const storedAmounts = getTargetAmounts(targets.data);
-  const reps = profiles.data.filter(
-    ({ id, role, active }) => (active && role === "rep") || id in storedAmounts,
-  );
+  const reps = profiles.data.filter((profile) => isActiveRep(profile) || profile.id in storedAmounts);
   return combineQueryStates([profiles, targets], {
     reps: sortBy(reps, [({ full_name }) => foldText(full_name)]),
     storedAmounts,

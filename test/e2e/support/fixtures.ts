@@ -8,7 +8,7 @@ import { serveWebBuild } from "./web-server";
 const EMULATOR_START_TIMEOUT_MS = 240_000;
 const NON_LOOPBACK_URL = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
 
-export interface PhoneOptions extends Pick<
+interface PhoneOptions extends Pick<
   BrowserContextOptions,
   "colorScheme" | "deviceScaleFactor" | "locale" | "timezoneId" | "viewport"
 > {

@@ -6,7 +6,7 @@ import { SETTINGS_FILE_NAME, type DevSettings } from "../../../dev/settings";
 import { getLoopbackUrl, LOOPBACK_HOST } from "../../emulator/suite";
 import { WEB_BUILD_DIRECTORY } from "./web-build";
 
-export interface WebServer {
+interface WebServer {
   url: string;
   close: () => Promise<void>;
 }
