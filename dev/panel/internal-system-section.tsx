@@ -1,12 +1,11 @@
-import { noop } from "es-toolkit";
 import { useEffect, useState, type ReactElement } from "react";
 import { fetchState, reportDelivery, runNextRetry, setMode } from "../internal-system/client";
 import type { InternalSystemState } from "../internal-system/server";
 import type { DevSettings } from "../settings";
+import { startPolling } from "./polling";
 import { RadioGroup } from "./radio-group";
 import { Section } from "./section";
 
-const POLL_INTERVAL_MS = 2_000;
 const SHOWN_ORDER_COUNT = 3;
 
 const MODE_OPTIONS = [
@@ -20,13 +19,7 @@ export function InternalSystemSection({ ports }: Pick<DevSettings, "ports">): Re
   const [isPending, setIsPending] = useState(false);
   const [resultText, setResultText] = useState("");
 
-  useEffect(() => {
-    // A poll fails while the stand-in is stopped; the section then keeps its last state.
-    const refreshState = () => fetchState(ports).then(setState, noop);
-    void refreshState();
-    const timer = setInterval(refreshState, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [ports]);
+  useEffect(() => startPolling(() => fetchState(ports), setState), [ports]);
 
   async function trackRequest(request: Promise<void>, successText = ""): Promise<void> {
     setIsPending(true);

@@ -1,8 +1,5 @@
 import { useState, type ReactElement, type SyntheticEvent } from "react";
 
-/** A link with this `target` opens in the phone. */
-const PHONE_FRAME_NAME = "phone";
-
 /** Keeps the frame's URL in the address bar, so that a reload or a copied link opens the same screen. */
 function mirrorFrameUrl(event: SyntheticEvent<HTMLIFrameElement>): void {
   const frameWindow = event.currentTarget.contentWindow;
@@ -14,5 +11,5 @@ function mirrorFrameUrl(event: SyntheticEvent<HTMLIFrameElement>): void {
 
 export function PhoneFrame(): ReactElement {
   const [initialUrl] = useState(window.location.href);
-  return <iframe name={PHONE_FRAME_NAME} title="Phone" src={initialUrl} onLoad={mirrorFrameUrl} />;
+  return <iframe title="Phone" src={initialUrl} onLoad={mirrorFrameUrl} />;
 }

@@ -32,7 +32,7 @@ function startVisit(now) {
   return commitChange(buildCreateChange("visits", fields, now), now);
 }
 
-async function getStatus({ id }) {
+async function getVisitStatus({ id }) {
   return (await server.getRecord("visits", id)).status;
 }
 
@@ -42,7 +42,7 @@ describe("closeStaleVisits", () => {
 
     await closeStaleVisits(server, DEADLINE - 1);
 
-    expect(await getStatus(visit)).toBe("in_progress");
+    expect(await getVisitStatus(visit)).toBe("in_progress");
   });
 
   test.each([0, DAY_MS])(
@@ -118,7 +118,7 @@ describe("markMissedVisits", () => {
     const plan = await server.insertRecord("visits", buildVisit(rep, customer, { planned_for: day }));
 
     await markMissedVisits(server, Date.parse(midnight) - 1);
-    expect(await getStatus(plan)).toBe("planned");
+    expect(await getVisitStatus(plan)).toBe("planned");
 
     await markMissedVisits(server, Date.parse(midnight));
     expect(await server.getRecord("visits", plan.id)).toEqual({ ...plan, status: "missed" });
@@ -132,7 +132,7 @@ describe("markMissedVisits", () => {
 
     await markMissedVisits(server, CHECK_IN_AT + DAY_MS);
 
-    expect(await Promise.all(visits.map(getStatus))).toEqual(["in_progress", "completed"]);
+    expect(await Promise.all(visits.map(getVisitStatus))).toEqual(["in_progress", "completed"]);
   });
 
   test("gives way to a visit that was made in time and synced late", async () => {
