@@ -1,8 +1,8 @@
+import { Root } from "@/root";
+import type { Services } from "@/services/types";
 import { noop } from "es-toolkit";
 import { browserSessionPersistence } from "firebase/auth";
 import type { ReactElement } from "react";
-import { Root } from "@/root";
-import type { Services } from "@/services/types";
 import { connectClient, type ClientPorts } from "../test/emulator/client";
 import { crashReporter } from "./stand-ins/crash-reporter";
 import { DatePicker } from "./stand-ins/date-picker";

@@ -1,5 +1,5 @@
-import { range, round } from "es-toolkit";
 import { DAY_MS, type Coordinates, type Customer, type CustomerType, type Profile } from "@domain";
+import { range, round } from "es-toolkit";
 import { buildCustomer } from "../../test/support/records";
 import { AREAS, CITY_CENTER, STREETS } from "./city";
 import { generateMetadata, getRolloutInstant, type GeneratorContext } from "./context";

@@ -1,4 +1,3 @@
-import { groupBy, sortBy } from "es-toolkit";
 import {
   DAY_MS,
   getMonthKey,
@@ -13,6 +12,7 @@ import {
   type Profile,
   type Visit,
 } from "@domain";
+import { groupBy, sortBy } from "es-toolkit";
 import { buildLine, buildOrder } from "../../test/support/records";
 import { generateMetadata, type GeneratorContext } from "./context";
 

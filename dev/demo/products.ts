@@ -1,5 +1,5 @@
-import { range } from "es-toolkit";
 import type { Cents, Product } from "@domain";
+import { range } from "es-toolkit";
 import type { GeneratorContext } from "./context";
 import { getCyclicItem } from "./random";
 

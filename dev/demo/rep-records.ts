@@ -1,4 +1,3 @@
-import { compact, groupBy } from "es-toolkit";
 import {
   BOOKED_ORDER_STATUSES,
   HOUR_MS,
@@ -8,6 +7,7 @@ import {
   type Task,
   type Visit,
 } from "@domain";
+import { compact, groupBy } from "es-toolkit";
 import { buildLastOrder } from "../../functions/src/customers/last-order";
 import type { GeneratorContext } from "./context";
 import { generateCustomers } from "./customers";

@@ -1,5 +1,5 @@
-import { range } from "es-toolkit";
 import { foldText, type Profile, type Role, type Team } from "@domain";
+import { range } from "es-toolkit";
 import { buildProfile } from "../../test/support/records";
 import { getRolloutInstant, type GeneratorContext } from "./context";
 import { getCyclicItem } from "./random";

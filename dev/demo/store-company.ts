@@ -1,5 +1,5 @@
-import { compact, countBy, uniq, without } from "es-toolkit";
 import { getMonthKey, type DayKey, type MonthKey } from "@domain";
+import { compact, countBy, uniq, without } from "es-toolkit";
 import { writeAuthUser } from "../../functions/src/accounts/auth-user";
 import { rebuildMonthFigures } from "../../functions/src/figures/rebuild-month";
 import { getCounterReference, type OrderCounter } from "../../functions/src/orders/counter";

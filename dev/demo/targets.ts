@@ -1,5 +1,5 @@
-import { meanBy, uniq } from "es-toolkit";
 import { getMonthKey, getTargetId, type Order, type Profile, type Target } from "@domain";
+import { meanBy, uniq } from "es-toolkit";
 import type { GeneratorContext } from "./context";
 
 const WORKDAYS_PER_MONTH = 21;

@@ -1,4 +1,3 @@
-import { range } from "es-toolkit";
 import {
   addDays,
   DAY_MS,
@@ -10,6 +9,7 @@ import {
   type Visit,
   type VisitOutcome,
 } from "@domain";
+import { range } from "es-toolkit";
 import { buildVisit } from "../../test/support/records";
 import { generateMetadata, getInstant, type GeneratorContext } from "./context";
 import { getCyclicItem } from "./random";

@@ -1,5 +1,5 @@
-import { onRequest } from "firebase-functions/https";
 import { QUEUED_ORDERS_QUERY } from "@domain";
+import { onRequest } from "firebase-functions/https";
 import { pushDueOrders } from "../../functions/src/integration/sweep";
 import { updateRecords } from "../../functions/src/lib/bulk-update";
 import type { ServerDependencies } from "../../functions/src/lib/context";

@@ -1,7 +1,7 @@
+import type { DatePickerProps } from "@/services/types";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactElement, type SyntheticEvent } from "react";
-import type { DatePickerProps } from "@/services/types";
 
 const INPUT_LABELS = { date: "Date", time: "Time" };
 

@@ -1,5 +1,5 @@
-import { openDB, type DBSchema } from "idb";
 import type { KeyValueStorage } from "@/services/types";
+import { openDB, type DBSchema } from "idb";
 
 const PHONE_ID_KEY = "phone-id";
 

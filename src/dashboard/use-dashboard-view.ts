@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { getMonthKey, getMonthRange, type Figures, type MonthKey } from "@domain";
 import { useActor } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
 import { useFigures } from "@/hooks/figures/use-figures";
 import { combineQueryStates, type QueryState } from "@/lib/query-state";
+import { getMonthKey, getMonthRange, type Figures, type MonthKey } from "@domain";
 
 /** What Home is showing. Every tile of a preset gets it as props. */
 export interface DashboardView {

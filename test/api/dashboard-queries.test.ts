@@ -1,8 +1,8 @@
+import { setUpPhones } from "../support/jest-phones";
+import { setUpTestServer } from "../support/jest-server";
+import { buildCompletedVisit, buildCustomer, buildProfile, buildSubmittedOrder } from "../support/records";
 import { buildFigureOrdersQuery, buildFigureVisitsQuery } from "@/hooks/figures/figure-records";
 import { getMonthRange } from "@domain";
-import { setUpTestServer } from "../support/jest-server";
-import { setUpPhones } from "../support/jest-phones";
-import { buildCompletedVisit, buildCustomer, buildProfile, buildSubmittedOrder } from "../support/records";
 
 const server = setUpTestServer();
 const openPhone = setUpPhones(server);

@@ -1,11 +1,11 @@
 import { range } from "es-toolkit";
 import { Timestamp } from "firebase-admin/firestore";
-import { DAY_MS } from "@domain";
 import { buildUpdateChange } from "../support/changes";
 import { setUpPhones } from "../support/jest-phones";
 import { setUpTestServer } from "../support/jest-server";
 import { buildCustomer } from "../support/records";
 import { waitUntil } from "../support/wait-until";
+import { DAY_MS } from "@domain";
 
 const server = setUpTestServer();
 const openPhone = setUpPhones(server);

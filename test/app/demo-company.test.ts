@@ -1,4 +1,6 @@
 import { groupBy, sortBy, uniq } from "es-toolkit";
+import { getDemoOptions } from "../../dev/demo";
+import { generateCompany } from "../../dev/demo/generate-company";
 import {
   customerFieldsSchema,
   DAY_MS,
@@ -10,8 +12,6 @@ import {
   VISIT_STATUSES,
   visitFieldsSchema,
 } from "@domain";
-import { getDemoOptions } from "../../dev/demo";
-import { generateCompany } from "../../dev/demo/generate-company";
 
 function listStatuses(records) {
   return new Set(records.map((record) => record.status));

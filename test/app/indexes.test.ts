@@ -1,6 +1,6 @@
-import { OWNER_FIELDS } from "@domain";
 import indexFile from "../../firestore.indexes.json";
 import { isDeclared } from "../emulator/index-coverage";
+import { OWNER_FIELDS } from "@domain";
 
 // The server and Chromium tests fail when they run a query that has no index. They do not run every query
 // as every role, so this test requires each index in all the scopes that `getScopeFilters` can produce.

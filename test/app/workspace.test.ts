@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { noop } from "es-toolkit";
-import { addDays, commitChange, HOUR_MS, MINUTE_MS } from "@domain";
+import { AndroidStorage, ManualNetworkMonitor } from "../support/device";
+import { MemoryStore } from "../support/memory-store";
+import { buildCustomer, buildProfile, buildVisit } from "../support/records";
 import { ConnectionError } from "@/lib/errors";
 import { getResultKey, selectMatchingRecords } from "@/offline/record-cache";
 import { loadUserStores } from "@/offline/user-stores";
 import { WORKING_SET_PARTS } from "@/offline/working-set-parts";
 import { Workspace } from "@/session/workspace";
-import { AndroidStorage, ManualNetworkMonitor } from "../support/device";
-import { MemoryStore } from "../support/memory-store";
-import { buildCustomer, buildProfile, buildVisit } from "../support/records";
+import { addDays, commitChange, HOUR_MS, MINUTE_MS } from "@domain";
 
 const rep = buildProfile();
 const EMPTY_RESULT = { records: [], syncedAt: 0 };

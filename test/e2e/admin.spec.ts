@@ -1,6 +1,6 @@
-import { COMPANY_ID } from "@domain";
 import { buildCustomer, buildSubmittedOrder } from "../support/records";
 import { expect, pressButton, restartApp, signIn, test } from "./support";
+import { COMPANY_ID } from "@domain";
 
 let admin;
 let page;

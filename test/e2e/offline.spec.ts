@@ -1,5 +1,4 @@
 import { sortBy } from "es-toolkit";
-import { DAY_MS } from "@domain";
 import { buildUpdateChange } from "../support/changes";
 import { buildCustomer, buildProduct } from "../support/records";
 import {
@@ -26,6 +25,7 @@ import {
   signIn,
   test,
 } from "./support";
+import { DAY_MS } from "@domain";
 
 const product = buildProduct();
 let rep, manager, alder, birch, cedar, page;

@@ -1,6 +1,6 @@
+import { updateRecords } from "../lib/bulk-update";
 import type { CallContext } from "../lib/context";
 import { getCompany } from "../lib/records";
-import { updateRecords } from "../lib/bulk-update";
 import { propagateProfile } from "./profiles";
 import { getDayKey, getMonthKey, getOpenWorkQuery, type Profile } from "@domain";
 

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { hasOpenWork, type Profile } from "@domain";
+import { LastActivityField } from "./last-activity-field";
+import { OpenWorkSummary } from "./open-work-summary";
 import { Card } from "@/components/ui/card";
 import { Dialog } from "@/components/ui/dialog";
 import { OptionRow } from "@/components/ui/select";
@@ -9,8 +10,7 @@ import { useActor } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useOpenWorkCounts } from "@/hooks/accounts/use-open-work-counts";
 import { showToast } from "@/lib/toast";
-import { LastActivityField } from "./last-activity-field";
-import { OpenWorkSummary } from "./open-work-summary";
+import { hasOpenWork, type Profile } from "@domain";
 
 export function DeactivationDialog({ user, onClose }: { user: Profile; onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { countDeletionDaysLeft, type DeletionRequest } from "@domain";
 import { Badge } from "@/components/ui/badge";
 import { useCompany } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
+import { countDeletionDaysLeft, type DeletionRequest } from "@domain";
 
 const URGENT_DAY_COUNT = 7;
 

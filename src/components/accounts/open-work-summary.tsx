@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { OpenWorkCounts } from "@domain";
 import { QueryFallback } from "@/components/templates/query-fallback";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import type { QueryState } from "@/lib/query-state";
+import type { OpenWorkCounts } from "@domain";
 
 const COLLECTIONS = ["customers", "visits", "tasks", "orders"] as const;
 

@@ -2,11 +2,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { teamFieldsSchema, type Team } from "@domain";
 import { TextField } from "@/components/forms/text-field";
 import { Dialog } from "@/components/ui/dialog";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
+import { teamFieldsSchema, type Team } from "@domain";
 
 interface TeamNameDialogProps {
   /** The team to rename. Without it, the dialog creates one. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { InvitationCounts } from "@domain";
 import { BULK_REQUEST_TIMEOUT_MS } from "@/api/request";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
@@ -8,6 +7,7 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import { useUnsentInvitationCount } from "@/hooks/accounts/use-unsent-invitation-count";
 import { i18n } from "@/lib/i18n";
 import { showToast } from "@/lib/toast";
+import type { InvitationCounts } from "@domain";
 
 export function showInvitationToast({ sent_count, failed_count }: InvitationCounts): void {
   if (failed_count > 0) showToast(i18n.t("accounts.invitations.failed", { count: failed_count }), "danger");

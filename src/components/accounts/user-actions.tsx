@@ -6,7 +6,8 @@ import IconUserCheck from "@tabler/icons-react-native/IconUserCheck";
 import IconUserOff from "@tabler/icons-react-native/IconUserOff";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isLastAdmin, type Profile } from "@domain";
+import { DeactivationDialog } from "./deactivation-dialog";
+import { showInvitationToast } from "./unsent-invitations-notice";
 import { ActionMenu } from "@/components/ui/action-menu";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -15,8 +16,7 @@ import { useDisclosure } from "@/hooks/use-disclosure";
 import { useAssignablePeople } from "@/hooks/use-people";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
-import { DeactivationDialog } from "./deactivation-dialog";
-import { showInvitationToast } from "./unsent-invitations-notice";
+import { isLastAdmin, type Profile } from "@domain";
 
 export function UserMenu({ user, hasOpenRequest }: { user: Profile; hasOpenRequest: boolean }): ReactElement {
   const { t } = useTranslation();

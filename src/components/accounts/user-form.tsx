@@ -5,7 +5,7 @@ import IconUser from "@tabler/icons-react-native/IconUser";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { newUserSchema, ROLES, type NewUser } from "@domain";
+import { TeamNameDialog } from "./team-name-dialog";
 import { BULK_REQUEST_TIMEOUT_MS } from "@/api/request";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { EMAIL_INPUT_PROPS, TextField } from "@/components/forms/text-field";
@@ -21,7 +21,7 @@ import { useCloseScreen } from "@/hooks/use-close-screen";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useTeamOptions } from "@/hooks/use-teams";
 import { showToast } from "@/lib/toast";
-import { TeamNameDialog } from "./team-name-dialog";
+import { newUserSchema, ROLES, type NewUser } from "@domain";
 
 interface UserFormProps {
   /** Null for an invitation. */

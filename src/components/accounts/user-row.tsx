@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getUserStatus, type Profile, type UserStatus } from "@domain";
 import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
 import { ListRow } from "@/components/ui/list-row";
@@ -9,6 +8,7 @@ import type { Tone } from "@/constants/colors";
 import { usePersonName } from "@/hooks/use-people";
 import { useTeamName } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
+import { getUserStatus, type Profile, type UserStatus } from "@domain";
 
 const STATUS_TONES: Record<UserStatus, Tone> = {
   active: "success",

@@ -5,7 +5,6 @@ import { omit } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { companyFieldsSchema, type CompanyFields, type CompanyOptions } from "@domain";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { TextField } from "@/components/forms/text-field";
 import { FormTemplate } from "@/components/templates/form-template";
@@ -16,6 +15,7 @@ import { useCompany } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useCloseScreen } from "@/hooks/use-close-screen";
 import { showToast } from "@/lib/toast";
+import { companyFieldsSchema, type CompanyFields, type CompanyOptions } from "@domain";
 
 const LOCKABLE_FIELDS = ["currency", "time_zone"] as const;
 

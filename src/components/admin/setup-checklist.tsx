@@ -3,13 +3,13 @@ import IconListCheck from "@tabler/icons-react-native/IconListCheck";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SUBMITTED_ORDER_QUERY, type Collection, type RecordQuery } from "@domain";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { CheckMark } from "@/components/ui/check-mark";
 import { ListRow } from "@/components/ui/list-row";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useRecords } from "@/hooks/data/use-records";
+import { SUBMITTED_ORDER_QUERY, type Collection, type RecordQuery } from "@domain";
 
 /** Undefined until the answer is known. */
 function useHasRecords<C extends Collection>(query: RecordQuery<C>): boolean | undefined {

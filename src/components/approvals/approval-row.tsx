@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { canDecideOrder, getHighestDiscount, type Order } from "@domain";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useActor } from "@/contexts/account-context";
 import { useFormatter } from "@/contexts/formatter-context";
 import { usePersonName } from "@/hooks/use-people";
 import { joinDetails } from "@/lib/format";
+import { canDecideOrder, getHighestDiscount, type Order } from "@domain";
 
 export function ApprovalRow({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { LIMITS, newPasswordSchema } from "@domain";
 import { PasswordField } from "@/components/forms/password-field";
 import { Button } from "@/components/ui/button";
 import { DetailField } from "@/components/ui/detail-field";
@@ -12,6 +11,7 @@ import { useSession } from "@/contexts/session-context";
 import { useAction } from "@/hooks/use-action";
 import { AuthError } from "@/lib/errors";
 import { showToast } from "@/lib/toast";
+import { LIMITS, newPasswordSchema } from "@domain";
 
 const formSchema = z.object({ password: newPasswordSchema });
 

@@ -1,11 +1,11 @@
 import { round } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { addMonths, getBookedChange, getMonthKey, getMonthRange, type Figures, type MonthKey } from "@domain";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useToday } from "@/contexts/time-context";
 import { useFigures } from "@/hooks/figures/use-figures";
+import { addMonths, getBookedChange, getMonthKey, getMonthRange, type Figures, type MonthKey } from "@domain";
 
 interface BookedChangeProps {
   /** Of `month`. The previous month's are requested only once these are in, so that they cannot delay them. */

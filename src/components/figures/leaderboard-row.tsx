@@ -2,6 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { TargetBar } from "./target-progress";
+import { Text } from "@/components/ui/text";
+import { useFormatter } from "@/contexts/formatter-context";
+import { usePersonName } from "@/hooks/use-people";
 import {
   getBookedAmount,
   getMonthRange,
@@ -10,10 +14,6 @@ import {
   type RepSummary,
   type Target,
 } from "@domain";
-import { Text } from "@/components/ui/text";
-import { useFormatter } from "@/contexts/formatter-context";
-import { usePersonName } from "@/hooks/use-people";
-import { TargetBar } from "./target-progress";
 
 interface LeaderboardRowProps {
   rank: number;

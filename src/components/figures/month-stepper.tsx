@@ -3,11 +3,11 @@ import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { addMonths, type MonthKey } from "@domain";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
+import { addMonths, type MonthKey } from "@domain";
 
 interface MonthStepperProps {
   month: MonthKey;

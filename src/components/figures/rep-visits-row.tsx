@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { countVisits, type RepSummary } from "@domain";
 import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { usePersonName } from "@/hooks/use-people";
+import { countVisits, type RepSummary } from "@domain";
 
 interface RepVisitsRowProps {
   summary: RepSummary;

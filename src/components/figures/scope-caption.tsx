@@ -1,10 +1,10 @@
 import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
-import { getMonthKey, type DayRange, type Scope } from "@domain";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useScopeName } from "@/hooks/figures/use-scope-name";
 import { joinDetails } from "@/lib/format";
+import { getMonthKey, type DayRange, type Scope } from "@domain";
 
 /** Says whose records a list holds: "North · Oldest first". */
 export function ScopeCaption({ scope, detail }: { scope: Scope; detail: string }): ReactElement {

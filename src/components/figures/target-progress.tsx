@@ -4,13 +4,13 @@ import IconTrendingUp from "@tabler/icons-react-native/IconTrendingUp";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getPace, getTargetProgress, type Cents, type MonthKey, type Pace, type Totals } from "@domain";
 import { Icon, type IconGlyph } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import type { Tone } from "@/constants/colors";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useToday } from "@/contexts/time-context";
+import { getPace, getTargetProgress, type Cents, type MonthKey, type Pace, type Totals } from "@domain";
 
 const PACE_STYLES: Record<Pace["status"], { icon: IconGlyph; tone: Tone }> = {
   reached: { icon: IconCircleCheck, tone: "success" },

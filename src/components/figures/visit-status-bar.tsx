@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { countVisits, type Totals, type VisitStatus } from "@domain";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import type { Tone } from "@/constants/colors";
+import { countVisits, type Totals, type VisitStatus } from "@domain";
 
 const SEGMENTS: { status: VisitStatus; tone: Tone }[] = [
   { status: "completed", tone: "success" },

@@ -2,7 +2,10 @@ import IconPlugConnected from "@tabler/icons-react-native/IconPlugConnected";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getSyncPhase, isSyncBlocked, type Order } from "@domain";
+import { RetryButton } from "./retry-button";
+import { SyncBadge } from "./sync-badge";
+import { SyncEventRow } from "./sync-event-row";
+import { SyncSummary } from "./sync-summary";
 import { QueryRows } from "@/components/templates/query-rows";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { DetailField } from "@/components/ui/detail-field";
@@ -10,10 +13,7 @@ import { Text } from "@/components/ui/text";
 import { useActor } from "@/contexts/account-context";
 import { useRecords } from "@/hooks/data/use-records";
 import { buildOrderSyncEventsQuery } from "@/hooks/integration/queries";
-import { RetryButton } from "./retry-button";
-import { SyncBadge } from "./sync-badge";
-import { SyncEventRow } from "./sync-event-row";
-import { SyncSummary } from "./sync-summary";
+import { getSyncPhase, isSyncBlocked, type Order } from "@domain";
 
 function AttemptRows({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation();

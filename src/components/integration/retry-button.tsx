@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Order } from "@domain";
 import { Button } from "@/components/ui/button";
 import { useSyncActions } from "@/hooks/integration/use-sync-actions";
+import type { Order } from "@domain";
 
 /** "Retry" for a failed order, and "Send" for a held one. */
 export function RetryButton({ order, className }: { order: Order; className?: string }): ReactElement {

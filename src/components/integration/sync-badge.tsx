@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { SyncPhase } from "@domain";
 import { Badge } from "@/components/ui/badge";
 import type { Tone } from "@/constants/colors";
+import type { SyncPhase } from "@domain";
 
 const PHASE_TONES: Record<SyncPhase, Tone> = {
   held: "neutral",

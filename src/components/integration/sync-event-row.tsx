@@ -3,12 +3,12 @@ import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
 import IconCircleCheck from "@tabler/icons-react-native/IconCircleCheck";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getSyncOutcome, type SyncEvent } from "@domain";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { joinDetails } from "@/lib/format";
+import { getSyncOutcome, type SyncEvent } from "@domain";
 
 interface SyncEventRowProps {
   event: SyncEvent;

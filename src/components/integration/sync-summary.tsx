@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getSyncPhase, type Order } from "@domain";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
+import { getSyncPhase, type Order } from "@domain";
 
 interface SyncSummaryProps {
   order: Order;

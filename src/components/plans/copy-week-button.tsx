@@ -3,7 +3,6 @@ import { countBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { DayRange, ScheduledPlan } from "@domain";
 import { QueryFallback } from "@/components/templates/query-fallback";
 import { Button } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
@@ -11,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useWeekCopy } from "@/hooks/plans/use-week-copy";
 import { useDisclosure } from "@/hooks/use-disclosure";
+import type { DayRange, ScheduledPlan } from "@domain";
 
 interface CopyWeekProps {
   /** Undefined for the user's whole team. */

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { addDays, createPlanDaySchema, schedulePlans, type Visit } from "@domain";
 import { DateField } from "@/components/forms/date-field";
 import { Dialog } from "@/components/ui/dialog";
 import { Notice } from "@/components/ui/notice";
@@ -13,6 +12,7 @@ import { useToday } from "@/contexts/time-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useExistingVisits } from "@/hooks/plans/use-visit-calendar";
 import { showToast } from "@/lib/toast";
+import { addDays, createPlanDaySchema, schedulePlans, type Visit } from "@domain";
 
 interface MoveDialogProps {
   /** Visits of one day, in calling order. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import type { Visit } from "@domain";
 import { ContactCard } from "@/components/customers/contact-card";
 import { useVisitCustomer } from "@/hooks/visits/use-visit-customer";
+import type { Visit } from "@domain";
 
 export function PlanContactCard({ visit }: { visit: Visit }): ReactElement | null {
   const customer = useVisitCustomer(visit);

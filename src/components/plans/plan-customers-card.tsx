@@ -5,7 +5,7 @@ import { xorBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import type { FieldError } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { Customer } from "@domain";
+import { CallingOrderList } from "./calling-order-list";
 import { CustomerSearchList } from "@/components/customers/customer-search-list";
 import { FieldErrorText } from "@/components/forms/field";
 import { Button } from "@/components/ui/button";
@@ -16,7 +16,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { joinDetails } from "@/lib/format";
-import { CallingOrderList } from "./calling-order-list";
+import type { Customer } from "@domain";
 
 interface PlanCustomersCardProps {
   /** In calling order. */

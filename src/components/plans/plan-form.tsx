@@ -3,14 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import {
-  canVisitCustomer,
-  createPlanFormSchema,
-  isSupervisor,
-  schedulePlans,
-  type Customer,
-  type PlanFormValues,
-} from "@domain";
+import { PlanCustomersCard } from "./plan-customers-card";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { DateField } from "@/components/forms/date-field";
 import { FormTemplate } from "@/components/templates/form-template";
@@ -22,7 +15,14 @@ import { useToday } from "@/contexts/time-context";
 import { usePlanActions } from "@/hooks/plans/use-plan-actions";
 import { useExistingVisits } from "@/hooks/plans/use-visit-calendar";
 import { useAssignablePeople, usePersonOptions } from "@/hooks/use-people";
-import { PlanCustomersCard } from "./plan-customers-card";
+import {
+  canVisitCustomer,
+  createPlanFormSchema,
+  isSupervisor,
+  schedulePlans,
+  type Customer,
+  type PlanFormValues,
+} from "@domain";
 
 export function PlanForm({ defaultValues }: { defaultValues: PlanFormValues }): ReactElement {
   const { t } = useTranslation();

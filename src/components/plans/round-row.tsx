@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { getVisitDuration, isPlanned, type Customer, type Visit } from "@domain";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { ListRow } from "@/components/ui/list-row";
 import { VisitStatusBadge } from "@/components/visits/visit-badges";
@@ -8,6 +7,7 @@ import { useLastOrderText } from "@/hooks/plans/use-last-order-text";
 import { useShowVisit } from "@/hooks/visits/use-show-visit";
 import { useVisitCustomer } from "@/hooks/visits/use-visit-customer";
 import { joinDetails } from "@/lib/format";
+import { getVisitDuration, isPlanned, type Customer, type Visit } from "@domain";
 
 interface RoundRowProps {
   visit: Visit;

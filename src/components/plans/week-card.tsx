@@ -3,7 +3,6 @@ import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { addDays, DAYS_PER_WEEK, getWeekRange, type DayKey } from "@domain";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -11,6 +10,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { useToday } from "@/contexts/time-context";
 import { joinDetails } from "@/lib/format";
 import { mergeClasses } from "@/lib/merge-classes";
+import { addDays, DAYS_PER_WEEK, getWeekRange, type DayKey } from "@domain";
 
 const WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"] as const;
 

@@ -1,7 +1,6 @@
 import IconShieldLock from "@tabler/icons-react-native/IconShieldLock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { buildOpenDeletionRequest, DELETION_DEADLINE_DAYS } from "@domain";
 import { Button } from "@/components/ui/button";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
@@ -11,6 +10,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useRecord } from "@/hooks/data/use-record";
 import { askConfirmation } from "@/lib/confirmation";
+import { buildOpenDeletionRequest, DELETION_DEADLINE_DAYS } from "@domain";
 
 export function DeletionRequestCard(): ReactElement {
   const { t } = useTranslation();

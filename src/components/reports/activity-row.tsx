@@ -9,7 +9,6 @@ import IconReceipt from "@tabler/icons-react-native/IconReceipt";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ActivityEvent, EditableCollection } from "@domain";
 import { Icon, type IconGlyph } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import type { Tone } from "@/constants/colors";
@@ -19,6 +18,7 @@ import { useOpenRecord } from "@/hooks/use-open-record";
 import { usePersonName } from "@/hooks/use-people";
 import { useTeamName } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
+import type { ActivityEvent, EditableCollection } from "@domain";
 
 /** An event's kind, with "order_decision" split by its decision. */
 type EventType = Exclude<ActivityEvent["kind"], "order_decision"> | "order_approved" | "order_rejected";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import type { ReportFilter } from "@domain";
 import { ScopeCaption } from "@/components/figures/scope-caption";
 import { useFormatter } from "@/contexts/formatter-context";
+import type { ReportFilter } from "@domain";
 
 /** "North · 1 Jan – 31 Jan" */
 export function FilterCaption({ from, to, ...scope }: ReportFilter): ReactElement {

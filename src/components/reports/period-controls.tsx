@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getPeriodRange, RANGE_PRESETS, setRangeBound, type ReportPeriod } from "@domain";
 import { Field } from "@/components/forms/field";
 import { ListToolbar } from "@/components/templates/list-toolbar";
 import { DateSelect } from "@/components/ui/date-select";
 import { useToday } from "@/contexts/time-context";
+import { getPeriodRange, RANGE_PRESETS, setRangeBound, type ReportPeriod } from "@domain";
 
 const RANGE_BOUNDS = ["from", "to"] as const;
 

@@ -5,7 +5,6 @@ import IconShare from "@tabler/icons-react-native/IconShare";
 import IconTable from "@tabler/icons-react-native/IconTable";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ReportFilter } from "@domain";
 import { MenuSheet } from "@/components/ui/action-menu";
 import { Button } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
@@ -14,6 +13,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { EXPORT_KINDS, type ExportKind, type ExportProgress } from "@/hooks/reports/export-csv";
 import { useCsvExport } from "@/hooks/reports/use-csv-export";
 import { useDisclosure } from "@/hooks/use-disclosure";
+import type { ReportFilter } from "@domain";
 
 const EXPORT_ICONS: Record<ExportKind, IconGlyph> = {
   summary: IconTable,

@@ -4,13 +4,13 @@ import type { ReactElement } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { parseAmount, type Profile, type TargetFormOutput, type TargetFormValues } from "@domain";
 import { FieldErrorText } from "@/components/forms/field";
 import { SectionCard } from "@/components/ui/card";
 import { Input } from "@/components/ui/input";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { usePersonName } from "@/hooks/use-people";
+import { parseAmount, type Profile, type TargetFormOutput, type TargetFormValues } from "@domain";
 
 type TargetsControl = Control<TargetFormValues, unknown, TargetFormOutput>;
 

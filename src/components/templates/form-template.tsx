@@ -8,13 +8,13 @@ import {
   useKeyboardState,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { showToast } from "@/lib/toast";
 import { Screen, type ScreenProps } from "./screen";
 import { ActionBar } from "./scroll-content";
 import type { ButtonProps } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { useServices } from "@/contexts/services-context";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { showToast } from "@/lib/toast";
 
 /** Leaves room for the error text under the focused field. */
 const FIELD_CLEARANCE = 40;

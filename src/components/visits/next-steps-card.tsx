@@ -5,7 +5,6 @@ import IconPlayerTrackNext from "@tabler/icons-react-native/IconPlayerTrackNext"
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { addDays, isPlanned, LIMITS, type Customer } from "@domain";
 import { SectionCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
@@ -13,6 +12,7 @@ import { useToday } from "@/contexts/time-context";
 import { useRecord } from "@/hooks/data/use-record";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
 import { useRound } from "@/hooks/visits/use-round";
+import { addDays, isPlanned, LIMITS, type Customer } from "@domain";
 
 interface NextStepsCardProps {
   customer: Customer;

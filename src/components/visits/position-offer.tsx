@@ -1,13 +1,13 @@
 import IconCurrentLocation from "@tabler/icons-react-native/IconCurrentLocation";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { suggestCustomerPosition, type Coordinates, type Customer, type Visit } from "@domain";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { showToast } from "@/lib/toast";
+import { suggestCustomerPosition, type Coordinates, type Customer, type Visit } from "@domain";
 
 /** Offers the check-in's position to a customer that has none. */
 export function PositionOffer({

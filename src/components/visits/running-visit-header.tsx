@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Visit } from "@domain";
+import { VisitFlagBadges } from "./visit-badges";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
@@ -9,7 +9,7 @@ import { HeaderCard } from "@/components/ui/header-card";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useNow } from "@/contexts/time-context";
 import { useDistanceText } from "@/hooks/visits/use-distance-text";
-import { VisitFlagBadges } from "./visit-badges";
+import type { Visit } from "@domain";
 
 export function RunningVisitHeader({ visit }: { visit: Visit }): ReactElement {
   const { t } = useTranslation();

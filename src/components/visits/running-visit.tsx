@@ -2,7 +2,9 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { VISIT_OUTCOMES, type CheckOutFormOutput, type Visit } from "@domain";
+import { PositionOffer } from "./position-offer";
+import { RunningVisitHeader } from "./running-visit-header";
+import { VisitOrdersCard } from "./visit-orders-card";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { TextField } from "@/components/forms/text-field";
 import { FormTemplate } from "@/components/templates/form-template";
@@ -17,9 +19,7 @@ import { useVisitOrders } from "@/hooks/visits/use-visit-orders";
 import { askConfirmation } from "@/lib/confirmation";
 import { isRecordRoute } from "@/lib/record-route";
 import { showToast } from "@/lib/toast";
-import { PositionOffer } from "./position-offer";
-import { RunningVisitHeader } from "./running-visit-header";
-import { VisitOrdersCard } from "./visit-orders-card";
+import { VISIT_OUTCOMES, type CheckOutFormOutput, type Visit } from "@domain";
 
 /** The screen of the user's own visit in progress. */
 export function RunningVisit({ visit }: { visit: Visit }): ReactElement {

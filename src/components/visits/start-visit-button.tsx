@@ -1,10 +1,10 @@
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Customer } from "@domain";
 import { Button } from "@/components/ui/button";
 import { useRunningVisit } from "@/hooks/visits/use-running-visit";
 import { useStartVisit } from "@/hooks/visits/use-start-visit";
+import type { Customer } from "@domain";
 
 export function StartVisitButton({
   customer,

@@ -3,7 +3,6 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isPlanned, type Customer } from "@domain";
 import { CustomerSearchList } from "@/components/customers/customer-search-list";
 import { RoundRow } from "@/components/plans/round-row";
 import { Button } from "@/components/ui/button";
@@ -11,6 +10,7 @@ import { SectionHeading } from "@/components/ui/section-heading";
 import { Sheet } from "@/components/ui/sheet";
 import { useRound } from "@/hooks/visits/use-round";
 import { useStartVisit } from "@/hooks/visits/use-start-visit";
+import { isPlanned, type Customer } from "@domain";
 
 /** Offers the shops that are still to visit today, and then any customer. */
 export function StartVisitSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { Visit, VisitStatus } from "@domain";
 import { Badge } from "@/components/ui/badge";
 import type { Tone } from "@/constants/colors";
 import { useVisitFlags } from "@/hooks/visits/use-visit-flags";
+import type { Visit, VisitStatus } from "@domain";
 
 const VISIT_STATUS_TONES: Record<VisitStatus, Tone> = {
   planned: "neutral",

@@ -3,10 +3,10 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconReceipt from "@tabler/icons-react-native/IconReceipt";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Customer, Order } from "@domain";
 import { OrderRow } from "@/components/orders/order-row";
 import { Button } from "@/components/ui/button";
 import { CardBody, SectionCard } from "@/components/ui/card";
+import type { Customer, Order } from "@domain";
 
 interface VisitOrdersCardProps {
   orders: Order[];

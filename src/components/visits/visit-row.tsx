@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getVisitDuration, type Visit } from "@domain";
+import { VisitFlagBadges, VisitStatusBadge } from "./visit-badges";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { ListRow } from "@/components/ui/list-row";
 import { useActor } from "@/contexts/account-context";
@@ -9,7 +9,7 @@ import { usePersonName } from "@/hooks/use-people";
 import { useDistanceText } from "@/hooks/visits/use-distance-text";
 import { useShowVisit } from "@/hooks/visits/use-show-visit";
 import { joinDetails } from "@/lib/format";
-import { VisitFlagBadges, VisitStatusBadge } from "./visit-badges";
+import { getVisitDuration, type Visit } from "@domain";
 
 /** Each `omits…` prop is for a list whose visits all share that value. */
 interface VisitRowProps {

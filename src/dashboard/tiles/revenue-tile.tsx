@@ -5,14 +5,8 @@ import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import {
-  addDays,
-  countBookedOrders,
-  getBookedAmount,
-  listDayTotals,
-  type DayKey,
-  type DayTotals,
-} from "@domain";
+import { Tile } from "../tile";
+import type { DashboardView } from "../use-dashboard-view";
 import { BookedChange } from "@/components/figures/booked-change";
 import { RevenueChart } from "@/components/figures/revenue-chart";
 import { CardBody } from "@/components/ui/card";
@@ -22,8 +16,14 @@ import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useToday } from "@/contexts/time-context";
 import { joinDetails } from "@/lib/format";
-import { Tile } from "../tile";
-import type { DashboardView } from "../use-dashboard-view";
+import {
+  addDays,
+  countBookedOrders,
+  getBookedAmount,
+  listDayTotals,
+  type DayKey,
+  type DayTotals,
+} from "@domain";
 
 function RevenueByDay({ days, teamId }: { days: DayTotals[]; teamId: string | undefined }): ReactElement {
   const { t } = useTranslation();

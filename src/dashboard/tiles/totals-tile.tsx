@@ -1,6 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { DashboardView } from "../use-dashboard-view";
+import { FigureCardPair, type FigureCardProps } from "@/components/figures/figure-card-pair";
+import { QueryFallback } from "@/components/templates/query-fallback";
+import { Card } from "@/components/ui/card";
+import { useFormatter } from "@/contexts/formatter-context";
+import { useToday } from "@/contexts/time-context";
+import { useAwaitingFigures } from "@/hooks/approvals/use-awaiting-figures";
 import {
   countBookedOrders,
   getBookedAmount,
@@ -9,13 +16,6 @@ import {
   sumFigures,
   type DayRange,
 } from "@domain";
-import { FigureCardPair, type FigureCardProps } from "@/components/figures/figure-card-pair";
-import { QueryFallback } from "@/components/templates/query-fallback";
-import { Card } from "@/components/ui/card";
-import { useFormatter } from "@/contexts/formatter-context";
-import { useToday } from "@/contexts/time-context";
-import { useAwaitingFigures } from "@/hooks/approvals/use-awaiting-figures";
-import type { DashboardView } from "../use-dashboard-view";
 
 function useAwaitingCard(teamId: string | undefined): FigureCardProps {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { getOpenWorkQuery, type EditableCollection, type OpenWorkCounts } from "@domain";
 import { useActor } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useFetchedData } from "@/hooks/data/use-fetched-data";
 import type { QueryState } from "@/lib/query-state";
+import { getOpenWorkQuery, type EditableCollection, type OpenWorkCounts } from "@domain";
 
 export function useOpenWorkCounts(ownerId: string): QueryState<OpenWorkCounts> {
   const actor = useActor();

@@ -1,6 +1,6 @@
 import { groupBy } from "es-toolkit";
-import type { Profile } from "@domain";
 import { useAssignablePeople } from "@/hooks/use-people";
+import type { Profile } from "@domain";
 
 /** Returns a lookup of a team's active members by name, and of the managers among them. */
 export function useTeamMembers(): (teamId: string) => { members: Profile[]; managers: Profile[] } {

@@ -1,3 +1,8 @@
+import { useRecords } from "../data/use-records";
+import { useFigures } from "../figures/use-figures";
+import { buildApprovalQueueQuery } from "./queries";
+import { useActor } from "@/contexts/account-context";
+import { useToday } from "@/contexts/time-context";
 import {
   addDays,
   getMonthKey,
@@ -7,11 +12,6 @@ import {
   type Figures,
   type Scope,
 } from "@domain";
-import { useActor } from "@/contexts/account-context";
-import { useToday } from "@/contexts/time-context";
-import { useRecords } from "../data/use-records";
-import { useFigures } from "../figures/use-figures";
-import { buildApprovalQueueQuery } from "./queries";
 
 /**
  * The figures of every day since the oldest undecided order, for a supervisor. Their awaiting measures give

@@ -1,8 +1,8 @@
-import type { DayRange, Figures, Scope } from "@domain";
-import { useActor } from "@/contexts/account-context";
-import type { QueryState } from "@/lib/query-state";
 import { useRecords } from "../data/use-records";
 import { buildFiguresQuery } from "./queries";
+import { useActor } from "@/contexts/account-context";
+import type { QueryState } from "@/lib/query-state";
+import type { DayRange, Figures, Scope } from "@domain";
 
 /** The live figures of the whole months that `dayRange` touches. `sumFigures` adds up their days. */
 export function useFigures(

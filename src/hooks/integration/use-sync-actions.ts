@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { getSyncOutcome, type Order } from "@domain";
 import { BULK_REQUEST_TIMEOUT_MS } from "@/api/request";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
+import { getSyncOutcome, type Order } from "@domain";
 
 interface SyncActions {
   retryOrder: (order: Order) => Promise<void>;

@@ -1,4 +1,9 @@
 import { sortBy } from "es-toolkit";
+import { useRecords } from "../data/use-records";
+import { usePersonName } from "../use-people";
+import { useVisitCalendar } from "./use-visit-calendar";
+import { useActor } from "@/contexts/account-context";
+import { mapQueryState, type QueryState } from "@/lib/query-state";
 import {
   foldText,
   getScopeFilters,
@@ -7,11 +12,6 @@ import {
   type DayKey,
   type Visit,
 } from "@domain";
-import { useActor } from "@/contexts/account-context";
-import { mapQueryState, type QueryState } from "@/lib/query-state";
-import { useRecords } from "../data/use-records";
-import { usePersonName } from "../use-people";
-import { useVisitCalendar } from "./use-visit-calendar";
 
 /** Enough for one team's day. */
 const TEAM_PAGE_SIZE = 200;

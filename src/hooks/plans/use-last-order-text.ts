@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { countDaysSinceLastOrder, type Customer } from "@domain";
 import { useCompany } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
+import { countDaysSinceLastOrder, type Customer } from "@domain";
 
 /** "Last order 12 days ago". Null when there is no `customer`, or it has never ordered. */
 export function useLastOrderText(customer: Customer | null | undefined): string | null {

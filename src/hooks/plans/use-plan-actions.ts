@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import type { ScheduledPlan, Visit } from "@domain";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
+import type { ScheduledPlan, Visit } from "@domain";
 
 interface PlanActions {
   createPlans: (plans: ScheduledPlan[]) => Promise<void>;

@@ -1,3 +1,10 @@
+import { usePendingUpdates } from "../data/use-outbox";
+import { useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
+import { useActor } from "@/contexts/account-context";
+import { useToday } from "@/contexts/time-context";
+import { mapQueryState, type QueryState } from "@/lib/query-state";
+import { PLAN_HORIZON_DAYS } from "@/offline/working-set-parts";
 import {
   addDays,
   containsDay,
@@ -9,13 +16,6 @@ import {
   type RecordQuery,
   type Visit,
 } from "@domain";
-import { useActor } from "@/contexts/account-context";
-import { useToday } from "@/contexts/time-context";
-import { mapQueryState, type QueryState } from "@/lib/query-state";
-import { PLAN_HORIZON_DAYS } from "@/offline/working-set-parts";
-import { usePendingUpdates } from "../data/use-outbox";
-import { useRecords } from "../data/use-records";
-import { useWorkingSet } from "../data/use-working-set";
 
 /**
  * Loads the visits of `range` for one person, or for everyone in the user's scope when `repId` is undefined.

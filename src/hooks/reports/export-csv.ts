@@ -1,4 +1,8 @@
 import { sortBy } from "es-toolkit";
+import { fetchPages, type RecordReader } from "./fetch-pages";
+import { fetchReport, type SummaryRequest } from "./fetch-report";
+import { buildActivityQuery, buildOrdersQuery, buildVisitsQuery } from "./queries";
+import type { reports } from "@/locales/en/reports";
 import {
   ACTIVITY_CSV_TABLE,
   buildCsvHeader,
@@ -14,10 +18,6 @@ import {
   type RecordQuery,
   type Records,
 } from "@domain";
-import type { reports } from "@/locales/en/reports";
-import { fetchPages, type RecordReader } from "./fetch-pages";
-import { fetchReport, type SummaryRequest } from "./fetch-report";
-import { buildActivityQuery, buildOrdersQuery, buildVisitsQuery } from "./queries";
 
 export const EXPORT_KINDS = ["summary", "orders", "visits", "activity"] as const;
 export type ExportKind = (typeof EXPORT_KINDS)[number];

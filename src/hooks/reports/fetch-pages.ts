@@ -1,5 +1,5 @@
-import type { Collection, RecordQuery, Records } from "@domain";
 import type { ReadApi } from "@/api/reads";
+import type { Collection, RecordQuery, Records } from "@domain";
 
 export const EXPORT_PAGE_SIZE = 500;
 

@@ -2,6 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { debounce } from "es-toolkit";
 import { useEffect, useMemo } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
+import { useUnsavedForm } from "../use-unsaved-form";
+import { useServices } from "@/contexts/services-context";
+import { useWorkspace } from "@/contexts/workspace-context";
 import {
   checkOutFormSchema,
   notesSchema,
@@ -10,9 +13,6 @@ import {
   type CheckOutFormValues,
   type Visit,
 } from "@domain";
-import { useServices } from "@/contexts/services-context";
-import { useWorkspace } from "@/contexts/workspace-context";
-import { useUnsavedForm } from "../use-unsaved-form";
 
 const NOTES_SAVE_DELAY_MS = 5 * SECOND_MS;
 

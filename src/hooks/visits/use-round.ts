@@ -1,7 +1,7 @@
-import { listRound, type Visit } from "@domain";
+import { useWorkingSet } from "../data/use-working-set";
 import { useToday } from "@/contexts/time-context";
 import { mapQueryState, type QueryState } from "@/lib/query-state";
-import { useWorkingSet } from "../data/use-working-set";
+import { listRound, type Visit } from "@domain";
 
 /** The user's planned visits of today, whatever their status. */
 export function useRound(): QueryState<Visit[]> {

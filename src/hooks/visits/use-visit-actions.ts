@@ -1,5 +1,9 @@
 import { omit } from "es-toolkit";
 import { createStore } from "zustand";
+import { useActor } from "@/contexts/account-context";
+import { useServices } from "@/contexts/services-context";
+import { useWorkspace } from "@/contexts/workspace-context";
+import { readPosition } from "@/lib/read-position";
 import {
   buildCheckInPosition,
   buildCheckOutPosition,
@@ -9,10 +13,6 @@ import {
   type Instant,
   type Visit,
 } from "@domain";
-import { useActor } from "@/contexts/account-context";
-import { useServices } from "@/contexts/services-context";
-import { useWorkspace } from "@/contexts/workspace-context";
-import { readPosition } from "@/lib/read-position";
 
 /** The check-ins that await a fix: `check_in_at` by visit id. */
 export const pendingFixStore = createStore<Record<string, Instant | null>>(() => ({}));

@@ -1,4 +1,4 @@
-import { SUPERVISOR_ROLES, type Role } from "@domain";
+import type { RouteTable } from "../types";
 import { DeletionRequestListScreen } from "@/screens/accounts/deletion-request-list-screen";
 import { HandoverScreen } from "@/screens/accounts/handover-screen";
 import { TeamListScreen } from "@/screens/accounts/team-list-screen";
@@ -8,7 +8,7 @@ import { UserListScreen } from "@/screens/accounts/user-list-screen";
 import { UserScreen } from "@/screens/accounts/user-screen";
 import { AdminScreen } from "@/screens/admin/admin-screen";
 import { CompanyScreen } from "@/screens/admin/company-screen";
-import type { RouteTable } from "../types";
+import { SUPERVISOR_ROLES, type Role } from "@domain";
 
 export type AccountParams = {
   Admin: undefined;

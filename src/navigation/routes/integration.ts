@@ -1,5 +1,5 @@
-import { IntegrationLogScreen } from "@/screens/integration/integration-log-screen";
 import type { RouteTable } from "../types";
+import { IntegrationLogScreen } from "@/screens/integration/integration-log-screen";
 
 export type IntegrationParams = { IntegrationLog: undefined };
 

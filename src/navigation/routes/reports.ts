@@ -1,8 +1,8 @@
-import { SUPERVISOR_ROLES, type ReportFilter, type ReportFlag } from "@domain";
+import type { RouteTable } from "../types";
 import { withFigureParams } from "@/screens/figures/with-figure-params";
 import { ActivityLogScreen } from "@/screens/reports/activity-log-screen";
 import { FlaggedVisitsScreen } from "@/screens/reports/flagged-visits-screen";
-import type { RouteTable } from "../types";
+import { SUPERVISOR_ROLES, type ReportFilter, type ReportFlag } from "@domain";
 
 export type ReportParams = {
   ActivityLog: ReportFilter;

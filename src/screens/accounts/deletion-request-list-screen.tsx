@@ -1,7 +1,6 @@
 import IconEraser from "@tabler/icons-react-native/IconEraser";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { OPEN_DELETION_REQUESTS_QUERY, type RecordQuery } from "@domain";
 import { DeletionBadge } from "@/components/accounts/deletion-badge";
 import { ListTemplate } from "@/components/templates/list-template";
 import { Avatar } from "@/components/ui/avatar";
@@ -10,6 +9,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { PAGE_SIZE, useRecords } from "@/hooks/data/use-records";
 import { usePersonName } from "@/hooks/use-people";
 import type { RouteProps } from "@/navigation/types";
+import { OPEN_DELETION_REQUESTS_QUERY, type RecordQuery } from "@domain";
 
 const GROUPS = ["open", "resolved"] as const;
 type Group = (typeof GROUPS)[number];

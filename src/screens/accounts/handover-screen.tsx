@@ -5,7 +5,6 @@ import { unionBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { Profile } from "@domain";
 import { BULK_REQUEST_TIMEOUT_MS } from "@/api/request";
 import { CustomerSelectionField } from "@/components/accounts/customer-selection-field";
 import { InactiveOwnerRow } from "@/components/accounts/inactive-owner-row";
@@ -25,6 +24,7 @@ import { askConfirmation } from "@/lib/confirmation";
 import { joinDetails } from "@/lib/format";
 import { showToast } from "@/lib/toast";
 import type { RouteProps } from "@/navigation/types";
+import type { Profile } from "@domain";
 
 interface HandoverCardProps {
   control: Control<HandoverValues, unknown, HandoverValues>;

@@ -1,7 +1,6 @@
 import IconUsersGroup from "@tabler/icons-react-native/IconUsersGroup";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Team } from "@domain";
 import { TeamNameDialog } from "@/components/accounts/team-name-dialog";
 import { ListTemplate } from "@/components/templates/list-template";
 import { Avatar } from "@/components/ui/avatar";
@@ -14,6 +13,7 @@ import { useTeams } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
 import { mapQueryState } from "@/lib/query-state";
 import type { RouteProps } from "@/navigation/types";
+import type { Team } from "@domain";
 
 export function TeamListScreen({ navigation }: RouteProps<"Teams">): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
-import IconUsers from "@tabler/icons-react-native/IconUsers";
 import IconUserStar from "@tabler/icons-react-native/IconUserStar";
+import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { difference } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Profile, Team } from "@domain";
 import { TeamNameDialog } from "@/components/accounts/team-name-dialog";
 import { UserRow } from "@/components/accounts/user-row";
 import { DetailTemplate } from "@/components/templates/detail-template";
@@ -24,6 +23,7 @@ import { useDisclosure } from "@/hooks/use-disclosure";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
 import type { RouteProps } from "@/navigation/types";
+import type { Profile, Team } from "@domain";
 
 const ROLE_ICONS = { manager: IconUserStar, rep: IconUsers };
 

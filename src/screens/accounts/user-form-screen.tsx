@@ -1,12 +1,12 @@
 import { pick } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { newUserSchema, ROLES } from "@domain";
 import { UserForm } from "@/components/accounts/user-form";
 import { RecordGuard } from "@/components/templates/record-guard";
 import { useInitialData } from "@/hooks/data/use-initial-data";
 import { useRecord } from "@/hooks/data/use-record";
 import type { RouteProps } from "@/navigation/types";
+import { newUserSchema, ROLES } from "@domain";
 
 export function UserFormScreen({ route: { params } }: RouteProps<"UserForm">): ReactElement {
   const { t } = useTranslation();

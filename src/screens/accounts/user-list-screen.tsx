@@ -3,7 +3,6 @@ import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { sortBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { foldText, isInvited, matchesSearch, ROLES, type Profile } from "@domain";
 import { UnsentInvitationsNotice } from "@/components/accounts/unsent-invitations-notice";
 import { UserRow } from "@/components/accounts/user-row";
 import type { ListFilter } from "@/components/templates/list-filters";
@@ -13,6 +12,7 @@ import { useWorkingSet } from "@/hooks/data/use-working-set";
 import { useTeamOptions } from "@/hooks/use-teams";
 import { mapQueryState } from "@/lib/query-state";
 import type { RouteProps } from "@/navigation/types";
+import { foldText, isInvited, matchesSearch, ROLES, type Profile } from "@domain";
 
 const GROUPS = ["all", "invited", "deactivated"] as const;
 type Group = (typeof GROUPS)[number];

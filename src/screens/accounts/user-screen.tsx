@@ -3,7 +3,6 @@ import IconBriefcase from "@tabler/icons-react-native/IconBriefcase";
 import IconId from "@tabler/icons-react-native/IconId";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { hasOpenWork, isInvited } from "@domain";
 import { DeletionReviewCard } from "@/components/accounts/deletion-review-card";
 import { LastActivityField } from "@/components/accounts/last-activity-field";
 import { OpenWorkSummary } from "@/components/accounts/open-work-summary";
@@ -21,6 +20,7 @@ import { usePersonName } from "@/hooks/use-people";
 import { useTeamName } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
 import type { RouteProps } from "@/navigation/types";
+import { hasOpenWork, isInvited } from "@domain";
 
 function OpenWorkCard({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();

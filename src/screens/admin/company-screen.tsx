@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Locale } from "@domain";
 import { CompanyForm } from "@/components/admin/company-form";
 import { RecordGuard } from "@/components/templates/record-guard";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useFetchedData } from "@/hooks/data/use-fetched-data";
+import type { Locale } from "@domain";
 
 export function CompanyScreen(): ReactElement {
   const { t, i18n } = useTranslation();

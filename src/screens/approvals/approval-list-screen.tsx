@@ -2,7 +2,6 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import IconChecks from "@tabler/icons-react-native/IconChecks";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { canBulkApprove, sumFigures, type Order } from "@domain";
 import { ApprovalRow } from "@/components/approvals/approval-row";
 import { ScopeCaption } from "@/components/figures/scope-caption";
 import { ListTemplate } from "@/components/templates/list-template";
@@ -14,6 +13,7 @@ import { useAwaitingFigures } from "@/hooks/approvals/use-awaiting-figures";
 import { useRecords } from "@/hooks/data/use-records";
 import type { ItemResult } from "@/lib/bulk-results";
 import type { RouteProps } from "@/navigation/types";
+import { canBulkApprove, sumFigures, type Order } from "@domain";
 
 /** About a day's orders of one team, so that "Select all" usually covers the queue. */
 const FIRST_PAGE_SIZE = 150;

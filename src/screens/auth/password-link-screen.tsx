@@ -3,7 +3,6 @@ import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { emailSchema } from "@domain";
 import { AuthLayout } from "@/components/auth/auth-layout";
 import { EMAIL_INPUT_PROPS, TextField } from "@/components/forms/text-field";
 import { Button } from "@/components/ui/button";
@@ -12,6 +11,7 @@ import { useSession } from "@/contexts/session-context";
 import { useAction } from "@/hooks/use-action";
 import { AuthError } from "@/lib/errors";
 import type { RouteProps } from "@/navigation/types";
+import { emailSchema } from "@domain";
 
 const formSchema = z.object({ email: emailSchema });
 

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { passwordLinkSchema } from "@domain";
 import { AuthLayout } from "@/components/auth/auth-layout";
 import { NewPasswordForm } from "@/components/auth/new-password-form";
 import { TextField } from "@/components/forms/text-field";
@@ -16,6 +15,7 @@ import { useAsyncValue } from "@/hooks/use-async-value";
 import { getErrorMessage } from "@/lib/error-message";
 import { AuthError } from "@/lib/errors";
 import type { RouteProps } from "@/navigation/types";
+import { passwordLinkSchema } from "@domain";
 
 const linkFormSchema = z.object({ link: passwordLinkSchema });
 

@@ -4,7 +4,6 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useStore } from "zustand";
-import { emailSchema } from "@domain";
 import { AuthLayout } from "@/components/auth/auth-layout";
 import { PasswordField } from "@/components/forms/password-field";
 import { EMAIL_INPUT_PROPS, TextField } from "@/components/forms/text-field";
@@ -13,6 +12,7 @@ import { Notice } from "@/components/ui/notice";
 import { useSession } from "@/contexts/session-context";
 import { getErrorMessage } from "@/lib/error-message";
 import type { RouteProps } from "@/navigation/types";
+import { emailSchema } from "@domain";
 
 const credentialsSchema = z.object({ email: emailSchema, password: z.string().min(1, "required") });
 

@@ -2,7 +2,6 @@ import IconRoute from "@tabler/icons-react-native/IconRoute";
 import { orderBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Visit } from "@domain";
 import { PeriodCaption } from "@/components/figures/scope-caption";
 import { ListTemplate } from "@/components/templates/list-template";
 import { VisitRow } from "@/components/visits/visit-row";
@@ -12,6 +11,7 @@ import { useTotalCount } from "@/hooks/data/use-record-count";
 import { useRecords } from "@/hooks/data/use-records";
 import { buildFigureVisitsQuery, type FigureParams } from "@/hooks/figures/figure-records";
 import { mapQueryState } from "@/lib/query-state";
+import type { Visit } from "@domain";
 
 /** The latest day first. Within a day, the visits made come in order, followed by the plans. */
 function sortVisits(visits: Visit[]): Visit[] {

@@ -1,7 +1,6 @@
 import IconTrophy from "@tabler/icons-react-native/IconTrophy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getMonthKey, rankReps } from "@domain";
 import { LeaderboardRow } from "@/components/figures/leaderboard-row";
 import { ScopeCaption } from "@/components/figures/scope-caption";
 import { ListTemplate } from "@/components/templates/list-template";
@@ -11,6 +10,7 @@ import { useFigures } from "@/hooks/figures/use-figures";
 import { useRepSummaries } from "@/hooks/figures/use-rep-summaries";
 import { useTargets } from "@/hooks/targets/use-targets";
 import { mapQueryState } from "@/lib/query-state";
+import { getMonthKey, rankReps } from "@domain";
 
 export function LeaderboardScreen({ from, to, teamId }: FigureParams): ReactElement {
   const { t } = useTranslation();

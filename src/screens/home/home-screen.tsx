@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { isSupervisor } from "@domain";
 import { LiveIndicator } from "@/components/figures/live-indicator";
 import { Screen } from "@/components/templates/screen";
 import { ScrollContent } from "@/components/templates/scroll-content";
@@ -9,6 +8,7 @@ import { useToday } from "@/contexts/time-context";
 import { PRESETS } from "@/dashboard/presets";
 import { useDashboardView } from "@/dashboard/use-dashboard-view";
 import { useScopeName } from "@/hooks/figures/use-scope-name";
+import { isSupervisor } from "@domain";
 
 export function HomeScreen(): ReactElement {
   const { formatLongDay } = useFormatter();

@@ -1,7 +1,6 @@
 import IconPlugConnected from "@tabler/icons-react-native/IconPlugConnected";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Order, SyncEvent } from "@domain";
 import { IntegrationNotices } from "@/components/integration/integration-notices";
 import { SyncEventRow } from "@/components/integration/sync-event-row";
 import { SyncOrderRow } from "@/components/integration/sync-order-row";
@@ -14,6 +13,7 @@ import {
   RECENT_SYNC_EVENTS_QUERY,
 } from "@/hooks/integration/queries";
 import { useBlockedOrderCounts } from "@/hooks/integration/use-blocked-order-counts";
+import type { Order, SyncEvent } from "@domain";
 
 const GROUPS = ["blocked", "queued", "events"] as const;
 type Group = (typeof GROUPS)[number];

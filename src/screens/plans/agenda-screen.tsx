@@ -3,7 +3,6 @@ import IconRoute from "@tabler/icons-react-native/IconRoute";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { dayKeySchema, getWeekRange, isPlanEditable, isPlanned, isSupervisor, type Visit } from "@domain";
 import { CopyWeekButton } from "@/components/plans/copy-week-button";
 import { MoveDialog } from "@/components/plans/move-dialog";
 import { ReorderButton } from "@/components/plans/reorder-button";
@@ -17,6 +16,7 @@ import { useAgenda } from "@/hooks/plans/use-agenda";
 import { usePlanActions } from "@/hooks/plans/use-plan-actions";
 import { usePersonName, usePersonOptions } from "@/hooks/use-people";
 import type { RouteProps } from "@/navigation/types";
+import { dayKeySchema, getWeekRange, isPlanEditable, isPlanned, isSupervisor, type Visit } from "@domain";
 
 interface MoveRequest {
   visits: Visit[];

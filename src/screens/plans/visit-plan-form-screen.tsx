@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { createPlanDaySchema, isSupervisor } from "@domain";
 import { PlanForm } from "@/components/plans/plan-form";
 import { RecordGuard } from "@/components/templates/record-guard";
 import { useActor } from "@/contexts/account-context";
@@ -8,6 +7,7 @@ import { useToday } from "@/contexts/time-context";
 import { useCustomer } from "@/hooks/customers/use-customer";
 import { mapQueryState } from "@/lib/query-state";
 import type { RouteProps } from "@/navigation/types";
+import { createPlanDaySchema, isSupervisor } from "@domain";
 
 export function VisitPlanFormScreen({ route: { params = {} } }: RouteProps<"VisitPlanForm">): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import IconHistory from "@tabler/icons-react-native/IconHistory";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ACTIVITY_KINDS, getDayKey, type ActivityKind, type ReportFilter } from "@domain";
 import { ActivityRow } from "@/components/reports/activity-row";
 import { FilterCaption } from "@/components/reports/filter-caption";
 import { ListTemplate } from "@/components/templates/list-template";
@@ -10,6 +9,7 @@ import { PAGE_SIZE, useRecords } from "@/hooks/data/use-records";
 import { buildActivityQuery } from "@/hooks/reports/queries";
 import { useReportRequest } from "@/hooks/reports/use-report-request";
 import { useRelativeDay } from "@/hooks/use-relative-day";
+import { ACTIVITY_KINDS, getDayKey, type ActivityKind, type ReportFilter } from "@domain";
 
 const CATEGORIES = ["all", "visits", "orders", "tasks", "customers", "signIns"] as const;
 type Category = (typeof CATEGORIES)[number];

@@ -3,14 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
-import {
-  isDistantCheckIn,
-  MAX_CHECK_IN_DISTANCE_METERS,
-  REPORT_FLAGS,
-  sumFigures,
-  type ReportFilter,
-  type ReportFlag,
-} from "@domain";
+import { NotFoundScreen } from "../not-found-screen";
 import { FilterCaption } from "@/components/reports/filter-caption";
 import { ListTemplate } from "@/components/templates/list-template";
 import { Text } from "@/components/ui/text";
@@ -23,7 +16,14 @@ import { useReportRequest } from "@/hooks/reports/use-report-request";
 import { useRelativeDay } from "@/hooks/use-relative-day";
 import { mapQueryState } from "@/lib/query-state";
 import type { RouteProps } from "@/navigation/types";
-import { NotFoundScreen } from "../not-found-screen";
+import {
+  isDistantCheckIn,
+  MAX_CHECK_IN_DISTANCE_METERS,
+  REPORT_FLAGS,
+  sumFigures,
+  type ReportFilter,
+  type ReportFlag,
+} from "@domain";
 
 const paramsSchema = figureParamsSchema.extend({ flag: z.enum(REPORT_FLAGS) });
 

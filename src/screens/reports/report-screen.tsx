@@ -3,14 +3,6 @@ import IconHistory from "@tabler/icons-react-native/IconHistory";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-  countRangeDays,
-  getPeriodRange,
-  isReportableRange,
-  LIMITS,
-  type ReportPeriod,
-  type Scope,
-} from "@domain";
 import { PeriodControls } from "@/components/reports/period-controls";
 import { ReportTables } from "@/components/reports/report-tables";
 import { ScopeControls } from "@/components/reports/scope-controls";
@@ -21,6 +13,14 @@ import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useToday } from "@/contexts/time-context";
 import { useReport } from "@/hooks/reports/use-report";
+import {
+  countRangeDays,
+  getPeriodRange,
+  isReportableRange,
+  LIMITS,
+  type ReportPeriod,
+  type Scope,
+} from "@domain";
 
 export function ReportScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
+import IconTargetArrow from "@tabler/icons-react-native/IconTargetArrow";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import IconTargetArrow from "@tabler/icons-react-native/IconTargetArrow";
-import { getMonthKey } from "@domain";
 import { MonthStepper } from "@/components/figures/month-stepper";
 import { TargetsForm } from "@/components/targets/targets-form";
 import { QueryFallback } from "@/components/templates/query-fallback";
@@ -10,6 +9,7 @@ import { ScrollContent } from "@/components/templates/scroll-content";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useToday } from "@/contexts/time-context";
 import { useEditableTargets } from "@/hooks/targets/use-editable-targets";
+import { getMonthKey } from "@domain";
 
 export function TargetsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isPlanEditable } from "@domain";
 import { CustomerLinkCard } from "@/components/customers/customer-link-card";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { PlanActions } from "@/components/plans/plan-actions";
@@ -15,6 +14,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { useRecord } from "@/hooks/data/use-record";
 import { usePersonName } from "@/hooks/use-people";
 import type { RouteProps } from "@/navigation/types";
+import { isPlanEditable } from "@domain";
 
 export function VisitScreen({ route }: RouteProps<"Visit">): ReactElement {
   const { t } = useTranslation();

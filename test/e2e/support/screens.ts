@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
-import { COMPANY_CHANNEL, getDayKey, getMonthKey, getMonthRange, type Role } from "@domain";
 import type { CompanyRecords } from "../../../dev/demo/generate-company";
+import { COMPANY_CHANNEL, getDayKey, getMonthKey, getMonthRange, type Role } from "@domain";
 
 const LOAD_TIMEOUT_MS = 60_000;
 
