@@ -1,3 +1,4 @@
+import { getDeviceDecimalSeparator } from "@/lib/i18n";
 import IconFileImport from "@tabler/icons-react-native/IconFileImport";
 import IconFileSpreadsheet from "@tabler/icons-react-native/IconFileSpreadsheet";
 import IconShare from "@tabler/icons-react-native/IconShare";
@@ -30,7 +31,7 @@ export function FileStep({ kind, refusedFile, onChangeKind, onPickFile }: FileSt
   function shareTemplate(): Promise<void> {
     return files.shareCsv(
       t("imports.templateFileName", { kind: t(`imports.${kind}.label`) }),
-      buildTemplateCsv(kind, (field) => t(`imports.fields.${field}`)),
+      buildTemplateCsv(kind, (field) => t(`imports.fields.${field}`), getDeviceDecimalSeparator()),
     );
   }
 

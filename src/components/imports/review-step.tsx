@@ -1,3 +1,4 @@
+import { getDeviceDecimalSeparator } from "@/lib/i18n";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import IconShare from "@tabler/icons-react-native/IconShare";
 import { useMemo, type ReactElement } from "react";
@@ -60,11 +61,16 @@ export function ReviewStep({
   function shareProblems(): Promise<void> {
     return files.shareCsv(
       t("imports.problemsFileName", { kind: t(`imports.${kind}.label`) }),
-      buildProblemsCsv(table.header, report.skipped, {
-        lineHeader: t("imports.lineHeader"),
-        problemHeader: t("imports.problemHeader"),
-        describeProblem: describeImportProblem,
-      }),
+      buildProblemsCsv(
+        table.header,
+        report.skipped,
+        {
+          lineHeader: t("imports.lineHeader"),
+          problemHeader: t("imports.problemHeader"),
+          describeProblem: describeImportProblem,
+        },
+        getDeviceDecimalSeparator(),
+      ),
     );
   }
 

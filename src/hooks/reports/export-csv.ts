@@ -15,6 +15,7 @@ import {
   type CsvContext,
   type CsvRow,
   type CsvTable,
+  type DecimalSeparator,
   type RecordQuery,
   type Records,
 } from "@domain";
@@ -44,6 +45,7 @@ export interface ExportOptions {
   reader: RecordReader;
   request: SummaryRequest;
   context: CsvContext<TranslatedColumn>;
+  decimalSeparator?: DecimalSeparator;
   signal?: AbortSignal;
   onProgress?: (progress: ExportProgress) => void;
 }
@@ -62,8 +64,8 @@ function buildRowGroup<Item, Column extends string>(
   return { sortKey: table.getSortKey(item, context), rows: buildCsvRows(table, item, context) };
 }
 
-function serializeGroups(header: CsvRow, groups: RowGroup[]): string {
-  return toCsv([header, ...sortBy(groups, ["sortKey"]).flatMap(({ rows }) => rows)]);
+function joinGroups(header: CsvRow, groups: RowGroup[]): CsvRow[] {
+  return [header, ...sortBy(groups, ["sortKey"]).flatMap(({ rows }) => rows)];
 }
 
 function assertRowCount(rowCount: number): void {
@@ -72,17 +74,17 @@ function assertRowCount(rowCount: number): void {
   }
 }
 
-async function exportSummary({ reader, request, context }: ExportOptions): Promise<string> {
+async function exportSummary({ reader, request, context }: ExportOptions): Promise<CsvRow[]> {
   const { rows } = await fetchReport(reader, request);
   const groups = rows.map((row) => buildRowGroup(SUMMARY_CSV_TABLE, { ...request.filter, ...row }, context));
-  return serializeGroups(buildCsvHeader(SUMMARY_CSV_TABLE.columns, context), groups);
+  return joinGroups(buildCsvHeader(SUMMARY_CSV_TABLE.columns, context), groups);
 }
 
 async function exportRecords<C extends Collection, Column extends TranslatedColumn>(
   query: RecordQuery<C>,
   table: CsvTable<Records[C], Column>,
   options: ExportOptions,
-): Promise<string> {
+): Promise<CsvRow[]> {
   const { reader, context, signal, onProgress } = options;
   const totalCount = await reader.countRecords(query);
   assertRowCount(totalCount);
@@ -103,10 +105,10 @@ async function exportRecords<C extends Collection, Column extends TranslatedColu
   });
   // A visit that was moved behind the cursor is on no page, so a short result is read again.
   if (groupsById.size < totalCount) return exportRecords(query, table, options);
-  return serializeGroups(buildCsvHeader(table.columns, context), [...groupsById.values()]);
+  return joinGroups(buildCsvHeader(table.columns, context), [...groupsById.values()]);
 }
 
-const EXPORTERS: Record<ExportKind, (options: ExportOptions) => Promise<string>> = {
+const EXPORTERS: Record<ExportKind, (options: ExportOptions) => Promise<CsvRow[]>> = {
   summary: exportSummary,
   orders: (options) => exportRecords(buildOrdersQuery(options.request), ORDER_CSV_TABLE, options),
   visits: (options) => exportRecords(buildVisitsQuery(options.request), VISIT_CSV_TABLE, options),
@@ -114,6 +116,6 @@ const EXPORTERS: Record<ExportKind, (options: ExportOptions) => Promise<string>>
 };
 
 /** Returns the file's text for the whole range. It rejects if any page fails, so a file is never partial. */
-export function exportCsv(kind: ExportKind, options: ExportOptions): Promise<string> {
-  return EXPORTERS[kind](options);
+export async function exportCsv(kind: ExportKind, options: ExportOptions): Promise<string> {
+  return toCsv(await EXPORTERS[kind](options), options.decimalSeparator);
 }

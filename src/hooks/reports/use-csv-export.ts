@@ -1,3 +1,4 @@
+import { getDeviceDecimalSeparator } from "@/lib/i18n";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNetworkStatus } from "../data/use-network-status";
@@ -75,6 +76,7 @@ export function useCsvExport(filter: ReportFilter): CsvExport {
         reader: backend,
         request: { ...request, profiles, now: clock.getNow() },
         context,
+        decimalSeparator: getDeviceDecimalSeparator(),
         signal,
         onProgress: (progress) => setRunning({ kind, progress }),
       });
