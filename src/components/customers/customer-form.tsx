@@ -39,7 +39,7 @@ export function CustomerForm({ customer }: { customer: Customer | null }): React
       : { ...getPolicy("customers").defaultFields, name: "", phone: "", owner_id: actor.id },
   });
   const { control } = form;
-  const { warning, checkPhone } = useDuplicatePhoneWarning(control, customer?.id ?? null);
+  const { warning, checkPhone } = useDuplicatePhoneWarning(control, customer);
 
   async function saveCustomer(fields: CustomerFields): Promise<void> {
     const { id, phone, owner_id } = await editor.saveRecord("customers", customer, fields);

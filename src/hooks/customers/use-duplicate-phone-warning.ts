@@ -6,7 +6,7 @@ import { useWorkingSet } from "../data/use-working-set";
 import { useDebouncedValue } from "../use-debounced-value";
 import { usePersonName } from "../use-people";
 import { useWorkspace } from "@/contexts/workspace-context";
-import { getPhoneKey, normalizePhone, type CallableInput, type CustomerFields } from "@domain";
+import { getPhoneKey, normalizePhone, type CallableInput, type Customer, type CustomerFields } from "@domain";
 
 const TYPING_DELAY_MS = 400;
 
@@ -19,7 +19,7 @@ interface DuplicatePhoneWarning {
 /** Warns when another customer of the team has the form's phone. Offline, it covers the user's own customers. */
 export function useDuplicatePhoneWarning(
   control: Control<CustomerFields>,
-  customerId: string | null,
+  customer: Customer | null,
 ): DuplicatePhoneWarning {
   const { t } = useTranslation();
   const { backend } = useWorkspace();
@@ -42,10 +42,13 @@ export function useDuplicatePhoneWarning(
       : t("customers.duplicateColleague", { name: ownerIds.map(getPersonName).join(", ") });
   }
 
+  const customerId = customer?.id ?? null;
   const { data: warning = null } = useQuery({
     queryKey: ["duplicate-phone", phone, ownerId, customerId],
     queryFn:
-      phone === null ? skipToken : () => checkPhone({ phone, owner_id: ownerId, customer_id: customerId }),
+      phone === null || phone === customer?.phone
+        ? skipToken
+        : () => checkPhone({ phone, owner_id: ownerId, customer_id: customerId }),
     gcTime: 0,
   });
   return { warning, checkPhone };
