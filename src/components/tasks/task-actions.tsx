@@ -14,7 +14,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { TaskTicks } from "@/hooks/tasks/use-task-ticks";
 import { askConfirmation } from "@/lib/confirmation";
-import { TASK_MOVES, type Task } from "@domain";
+import { isTaskFinished, TASK_MOVES, type Task } from "@domain";
 
 export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +40,14 @@ export function TaskHeaderActions({ task }: { task: Task }): ReactElement {
         onPress={() => navigation.navigate("TaskForm", { id: task.id })}
       />
       <ActionMenu
-        items={[{ label: t("tasks.cancel"), icon: IconBan, isDestructive: true, onPress: cancelTask }]}
+        items={[
+          !isTaskFinished(task) && {
+            label: t("tasks.cancel"),
+            icon: IconBan,
+            isDestructive: true,
+            onPress: cancelTask,
+          },
+        ]}
       />
     </>
   );

@@ -9,6 +9,7 @@ import { TaskStatusBadge } from "@/components/tasks/task-status-badge";
 import { DetailTemplate } from "@/components/templates/detail-template";
 import { HeaderCard } from "@/components/ui/header-card";
 import { useNow } from "@/contexts/time-context";
+import { useOutboxEntry } from "@/hooks/data/use-outbox";
 import { useRecord } from "@/hooks/data/use-record";
 import { useTaskTicks } from "@/hooks/tasks/use-task-ticks";
 import type { RouteProps } from "@/navigation/types";
@@ -21,11 +22,14 @@ export function TaskScreen({ route }: RouteProps<"Task">): ReactElement {
   const now = useNow();
   const ticks = useTaskTicks();
   const isTicked = ticks.isTicked(id);
+  const isRefused = Boolean(useOutboxEntry(id)?.refusal);
   return (
     <DetailTemplate
       title={t("tasks.one")}
       query={query}
-      renderHeaderActions={(task) => !isTaskFinished(task) && !isTicked && <TaskHeaderActions task={task} />}
+      renderHeaderActions={(task) =>
+        (isRefused || !(isTaskFinished(task) || isTicked)) && <TaskHeaderActions task={task} />
+      }
       renderFooter={(task) => !isTaskFinished(task) && <TaskActionBar task={task} ticks={ticks} />}
     >
       {(task) => (
