@@ -22,6 +22,9 @@ async function findViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
 }
 
+// Otherwise the next test would wait for a trigger for each deleted record.
+test.afterEach(({ server }) => runWithoutTriggers(server, () => server.resetData()));
+
 test("the signed-out screens have no serious accessibility violation", async ({ openPhone }) => {
   for (const [name, path] of Object.entries(SIGNED_OUT_PATHS)) {
     const page = await openPhone({ path, viewport: SMALLEST_VIEWPORT });

@@ -48,6 +48,7 @@ export function MessageList({ query, listRef, onShowLatest }: MessageListProps):
       <FlatList
         ref={listRef}
         inverted
+        tabIndex={0}
         data={messages}
         renderItem={renderMessage}
         contentContainerClassName="py-3"

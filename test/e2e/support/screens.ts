@@ -56,6 +56,9 @@ export function listScreens(role: Role, company: CompanyRecords): { name: string
     Teams: "/admin/teams",
     TeamDetail: `/admin/teams/${rep.team_id}`,
     Targets: "/admin/targets",
+    Products: "/products",
+    ProductForm: `/product-form?id=${company.products[0].id}`,
+    Import: "/import/customers",
     DeletionRequests: "/admin/deletion-requests",
     IntegrationLog: "/admin/integration",
   };
