@@ -1,9 +1,16 @@
 import { noop, unionBy } from "es-toolkit";
-import { listenWithRetry, type ListenerState } from "./listen-with-retry";
-import { getResultKey, type CachedResult, type RecordCache } from "./record-cache";
 import type { Observer, QueryResult, ReadApi } from "@/api/reads";
 import type { Unsubscribe } from "@/services/types";
-import { SECOND_MS, sortRecords, type Collection, type Instant, type RecordQuery } from "@domain";
+import {
+  SECOND_MS,
+  sortRecords,
+  type Collection,
+  type Instant,
+  type RecordQuery,
+  type Records,
+} from "@domain";
+import { listenWithRetry, type ListenerState } from "./listen-with-retry";
+import { getResultKey, selectMatchingRecords, type CachedResult, type RecordCache } from "./record-cache";
 
 /** A write can commit this long after the `synced_at` that it was given. */
 const COMMIT_MARGIN_MS = 5 * SECOND_MS;
@@ -20,6 +27,7 @@ interface PartSyncOptions<C extends Collection> extends SyncDependencies {
   query: RecordQuery<C>;
   isIncremental: boolean;
   onStateChange: (state: ListenerState) => void;
+  onStored: () => void;
 }
 
 /** Keeps one part of the working set equal to the server's records, from construction until `stop`. */
@@ -44,7 +52,7 @@ export class PartSync<C extends Collection> {
   /** An incremental listener cannot see a record leave, so a lower count on the server causes a full fetch. */
   verifyCount(): void {
     if (!this.options.isIncremental) return;
-    const countCachedRecords = () => this.getCachedResult()?.records.length ?? 0;
+    const countCachedRecords = () => this.getCachedRecords().length;
     const initialCount = countCachedRecords();
     // After a failure, the next reconnection or return to the foreground verifies again.
     this.options.backend.countRecords(this.serverQuery).then((serverCount) => {
@@ -100,17 +108,23 @@ export class PartSync<C extends Collection> {
 
   private storeChanges({ records, syncedAt }: QueryResult<C>): void {
     if (records.length === 0) return;
-    const cachedRecords = this.getCachedResult()?.records ?? [];
+    const cachedRecords = this.getCachedRecords();
     this.storeResult({ records: unionBy(records, cachedRecords, ({ id }) => id), syncedAt });
   }
 
   private storeResult({ records, syncedAt }: QueryResult<C>): void {
-    const { cache, getNow, name, query } = this.options;
+    const { cache, getNow, name, query, onStored } = this.options;
     cache.setResult(getResultKey(name, query.collection), {
       query,
       records: sortRecords(records, query),
       syncedAt: Math.min(syncedAt, getNow() - COMMIT_MARGIN_MS),
     });
+    onStored();
+  }
+
+  private getCachedRecords(): Records[C][] {
+    const result = this.getCachedResult();
+    return result ? selectMatchingRecords(result, this.options.query) : [];
   }
 
   private getCachedResult(): CachedResult<C> | undefined {

@@ -9,8 +9,6 @@ import {
   type RecordQuery,
 } from "@domain";
 
-export const PLAN_HORIZON_DAYS = 14;
-
 /** The collection of each part of the working set: the records that are kept on the phone. */
 export interface PartCollections {
   customers: "customers";
@@ -20,14 +18,18 @@ export interface PartCollections {
   drafts: "orders";
   unfinishedTasks: "tasks";
   openVisits: "visits";
-  /** Every status, from today to the plan horizon. */
+  /** Every status, from today on. */
   upcomingVisits: "visits";
+  /** The plans of today and tomorrow, whose removal by somebody else has to show at once. */
+  imminentPlans: "visits";
 }
 export type PartName = keyof PartCollections;
 
 interface Part<Name extends PartName> {
   /** Large parts fetch only the records that changed. Small parts are listened to whole. */
   isIncremental: boolean;
+  /** An incremental part that includes this one, and is recounted whenever this one changes. */
+  superset?: PartName;
   buildQuery: (actor: Actor, today: DayKey) => RecordQuery<PartCollections[Name]>;
 }
 
@@ -70,9 +72,14 @@ export const WORKING_SET_PARTS: { [Name in PartName]: Part<Name> } = {
     buildQuery: (actor) => buildOwnQuery("visits", actor, ["status", "==", "in_progress"]),
   },
   upcomingVisits: {
+    isIncremental: true,
+    buildQuery: (actor, today) => buildOwnQuery("visits", actor, ["day", ">=", today]),
+  },
+  imminentPlans: {
     isIncremental: false,
+    superset: "upcomingVisits",
     buildQuery: (actor, today) =>
-      buildOwnQuery("visits", actor, ["day", ">=", today], ["day", "<=", addDays(today, PLAN_HORIZON_DAYS)]),
+      buildOwnQuery("visits", actor, ["status", "==", "planned"], ["day", "in", [today, addDays(today, 1)]]),
   },
 };
 

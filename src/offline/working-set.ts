@@ -1,12 +1,12 @@
 import { isEqual } from "es-toolkit";
 import { createStore } from "zustand";
+import type { Actor, DayKey } from "@domain";
 import type { ListenerState } from "./listen-with-retry";
 import { PartSync, type SyncDependencies } from "./part-sync";
 import { WORKING_SET_PART_NAMES, WORKING_SET_PARTS, type PartName } from "./working-set-parts";
-import type { Actor, DayKey } from "@domain";
 
 /** The incremental parts that records leave. Products are archived and profiles anonymized, never deleted. */
-const SHRINKING_PART_NAMES: readonly PartName[] = ["customers", "teams"];
+const SHRINKING_PART_NAMES: readonly PartName[] = ["customers", "teams", "upcomingVisits"];
 
 interface RunningPart {
   query: unknown;
@@ -40,16 +40,19 @@ export class WorkingSet {
   }
 
   private startPart<Name extends PartName>(name: Name, today: DayKey): void {
-    const { isIncremental, buildQuery } = WORKING_SET_PARTS[name];
+    const { isIncremental, superset, buildQuery } = WORKING_SET_PARTS[name];
     const query = buildQuery(this.actor, today);
     const runningPart = this.runningParts.get(name);
     if (isEqual(runningPart?.query, query)) return;
 
     runningPart?.sync.stop();
     const onStateChange = (state: ListenerState) => this.listenerStates.setState({ [name]: state });
+    const onStored = () => {
+      if (superset) this.runningParts.get(superset)?.sync.verifyCount();
+    };
     this.runningParts.set(name, {
       query,
-      sync: new PartSync({ ...this.dependencies, name, query, isIncremental, onStateChange }),
+      sync: new PartSync({ ...this.dependencies, name, query, isIncremental, onStateChange, onStored }),
     });
   }
 }

@@ -1,11 +1,11 @@
 import { range } from "es-toolkit";
 import { Timestamp } from "firebase-admin/firestore";
+import { DAY_MS } from "@domain";
 import { buildUpdateChange } from "../support/changes";
 import { setUpPhones } from "../support/jest-phones";
 import { setUpTestServer } from "../support/jest-server";
-import { buildCustomer } from "../support/records";
+import { buildCustomer, buildVisit } from "../support/records";
 import { waitUntil } from "../support/wait-until";
-import { DAY_MS } from "@domain";
 
 const server = setUpTestServer();
 const openPhone = setUpPhones(server);
@@ -125,4 +125,14 @@ describe("the working set after a restart", () => {
     await waitUntil(() => expect(phone.editor.findRecord("customers", customers[0].id)).toBeNull());
     expect(phone.editor.findRecord("customers", newCustomer.id)).toEqual(newCustomer);
   });
+});
+
+test("a plan for today that somebody else removes leaves a connected phone", async () => {
+  const rep = await server.createUser();
+  const plan = await server.insertRecord("visits", buildVisit(rep, buildCustomer(rep)));
+  const phone = await openPhone(rep);
+
+  await server.database.doc(`visits/${plan.id}`).delete();
+
+  await waitUntil(() => expect(phone.editor.findRecord("visits", plan.id)).toBeNull());
 });

@@ -1,6 +1,6 @@
+import { OWNER_FIELDS } from "@domain";
 import indexFile from "../../firestore.indexes.json";
 import { isDeclared } from "../emulator/index-coverage";
-import { OWNER_FIELDS } from "@domain";
 
 // The server and Chromium tests fail when they run a query that has no index. They do not run every query
 // as every role, so this test requires each index in all the scopes that `getScopeFilters` can produce.
@@ -17,6 +17,7 @@ const FIXED_SCOPE_INDEXES = [
   "visits: customer_id, check_in_at",
   "visits: status, check_in_at",
   "visits: status, day",
+  "visits: rep_id, day, synced_at",
   "visits: day, rep_id",
   "visits: team_id, day, rep_id",
 ];

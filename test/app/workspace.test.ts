@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { noop } from "es-toolkit";
-import { AndroidStorage, ManualNetworkMonitor } from "../support/device";
-import { MemoryStore } from "../support/memory-store";
-import { buildCustomer, buildProfile, buildVisit } from "../support/records";
 import { ConnectionError } from "@/lib/errors";
 import { getResultKey, selectMatchingRecords } from "@/offline/record-cache";
 import { loadUserStores } from "@/offline/user-stores";
 import { WORKING_SET_PARTS } from "@/offline/working-set-parts";
 import { Workspace } from "@/session/workspace";
 import { addDays, commitChange, HOUR_MS, MINUTE_MS } from "@domain";
+import { AndroidStorage, ManualNetworkMonitor } from "../support/device";
+import { MemoryStore } from "../support/memory-store";
+import { buildCustomer, buildProfile, buildVisit } from "../support/records";
 
 const rep = buildProfile();
 const EMPTY_RESULT = { records: [], syncedAt: 0 };
@@ -122,12 +122,13 @@ describe("the working set", () => {
     expect(backend.fetchRecords).not.toHaveBeenCalled();
   });
 
-  test("counts only customers and teams on a return to the foreground", () => {
+  test("counts only customers, teams and visits on a return to the foreground", () => {
     workspace.synchronize();
 
     expect(backend.countRecords.mock.calls.map(([query]) => query.collection)).toEqual([
       "customers",
       "teams",
+      "visits",
     ]);
   });
 

@@ -1,8 +1,7 @@
 import { sortBy } from "es-toolkit";
-import { useRecords } from "../data/use-records";
-import { usePersonName } from "../use-people";
-import { useVisitCalendar } from "./use-visit-calendar";
+import { useEffect } from "react";
 import { useActor } from "@/contexts/account-context";
+import { useWorkspace } from "@/contexts/workspace-context";
 import { mapQueryState, type QueryState } from "@/lib/query-state";
 import {
   foldText,
@@ -12,6 +11,9 @@ import {
   type DayKey,
   type Visit,
 } from "@domain";
+import { useRecords } from "../data/use-records";
+import { usePersonName } from "../use-people";
+import { useVisitCalendar } from "./use-visit-calendar";
 
 /** Enough for one team's day. */
 const TEAM_PAGE_SIZE = 200;
@@ -27,6 +29,10 @@ interface Agenda {
 export function useAgenda(repId: string | undefined, selectedDay: DayKey): Agenda {
   const actor = useActor();
   const getPersonName = usePersonName();
+  const { workingSet } = useWorkspace();
+  // Only a count finds that a plan after tomorrow has been removed.
+  useEffect(() => workingSet.verifyCounts(), [workingSet]);
+
   const isOnePerson = repId !== undefined;
   const selectVisits = useVisitCalendar(repId, getWeekRange(selectedDay), { isEnabled: isOnePerson });
   const teamVisits = useRecords(

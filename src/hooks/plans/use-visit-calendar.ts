@@ -1,12 +1,7 @@
-import { usePendingUpdates } from "../data/use-outbox";
-import { useRecords } from "../data/use-records";
-import { useWorkingSet } from "../data/use-working-set";
 import { useActor } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
 import { mapQueryState, type QueryState } from "@/lib/query-state";
-import { PLAN_HORIZON_DAYS } from "@/offline/working-set-parts";
 import {
-  addDays,
   containsDay,
   getScopeFilters,
   getWeekRange,
@@ -16,6 +11,9 @@ import {
   type RecordQuery,
   type Visit,
 } from "@domain";
+import { usePendingUpdates } from "../data/use-outbox";
+import { useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
 
 /**
  * Loads the visits of `range` for one person, or for everyone in the user's scope when `repId` is undefined.
@@ -28,9 +26,8 @@ export function useVisitCalendar(
 ): (days: DayRange) => QueryState<Visit[]> {
   const actor = useActor();
   const today = useToday();
-  const horizon = { from: today, to: addDays(today, PLAN_HORIZON_DAYS) };
-  const isLocalDay = (day: DayKey) => repId === actor.id && containsDay(horizon, day);
-  const isLocalRange = ({ from, to }: DayRange) => isLocalDay(from) && isLocalDay(to);
+
+  const isLocalDay = (day: DayKey) => repId === actor.id && day >= today;
 
   const localVisits = useWorkingSet("upcomingVisits");
   const serverVisits = useRecords(
@@ -42,7 +39,7 @@ export function useVisitCalendar(
         ["day", "<=", range.to],
       ],
     },
-    { isEnabled: isEnabled && !isLocalRange(range) },
+    { isEnabled: isEnabled && !isLocalDay(range.from) },
   );
   const visits = [
     ...(serverVisits.data ?? []).filter(({ day }) => !isLocalDay(day)),
@@ -50,7 +47,7 @@ export function useVisitCalendar(
   ];
 
   return (days) =>
-    mapQueryState(isLocalRange(days) ? localVisits : serverVisits, () =>
+    mapQueryState(isLocalDay(days.from) ? localVisits : serverVisits, () =>
       visits.filter(({ day }) => containsDay(days, day)),
     );
 }
