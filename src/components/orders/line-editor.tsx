@@ -5,7 +5,6 @@ import { clamp } from "es-toolkit";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { LineHeading } from "./order-lines";
 import { FieldErrorText } from "@/components/forms/field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Input } from "@/components/ui/input";
@@ -14,6 +13,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { useServices } from "@/contexts/services-context";
 import { joinDetails } from "@/lib/format";
 import { computeLineTotal, LIMITS, typedLineSchema, type TypedLine } from "@domain";
+import { LineHeading } from "./order-lines";
 
 /** The line's fields are separate props, so that editing one line renders no other. */
 interface LineEditorProps extends TypedLine {
@@ -38,7 +38,7 @@ export const LineEditor = memo(function LineEditor({ index, onChange, ...line }:
   }
 
   return (
-    <View role="group" aria-label={line.name} className="gap-2 border-b border-border p-3">
+    <View role="group" aria-label={line.name} className="gap-2 border-x border-b border-border bg-card p-3">
       <LineHeading
         name={line.name}
         details={joinDetails(line.sku, `${formatMoney(line.unit_price)} / ${line.unit}`)}

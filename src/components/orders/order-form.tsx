@@ -4,10 +4,6 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import type { ReactElement } from "react";
 import { useForm, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { LinesCard } from "./lines-card";
-import { OrderTotalsSummary } from "./order-totals";
-import { PriceChangesNotice } from "./price-changes-notice";
-import { useOrderSubmission } from "./use-order-submission";
 import { CustomerField } from "@/components/customers/customer-field";
 import { FormTemplate } from "@/components/templates/form-template";
 import { Card, CardBody } from "@/components/ui/card";
@@ -25,6 +21,10 @@ import {
   type OrderFormOutput,
   type OrderFormValues,
 } from "@domain";
+import { LineList } from "./line-list";
+import { OrderTotalsSummary } from "./order-totals";
+import { PriceChangesNotice } from "./price-changes-notice";
+import { useOrderSubmission } from "./use-order-submission";
 
 function LiveTotals({
   control,
@@ -91,6 +91,7 @@ export function OrderForm({ title, formKey, source }: OrderFormProps): ReactElem
     <FormTemplate
       title={title}
       form={form}
+      isVirtualized
       onDiscard={clearUnsavedValues}
       summary={<LiveTotals control={form.control} />}
       actions={[
@@ -98,13 +99,19 @@ export function OrderForm({ title, formKey, source }: OrderFormProps): ReactElem
         { label: t("orders.submit"), icon: IconCheck, onSubmit: saveAndSubmit },
       ]}
     >
-      <Card>
-        <CardBody>
-          <CustomerField control={form.control} name="customer_id" label={t("customers.one")} />
-        </CardBody>
-      </Card>
-      <PriceChangesNotice changes={source.price_changes} />
-      <LinesCard form={form} />
+      <LineList
+        form={form}
+        header={
+          <>
+            <Card>
+              <CardBody>
+                <CustomerField control={form.control} name="customer_id" label={t("customers.one")} />
+              </CardBody>
+            </Card>
+            <PriceChangesNotice changes={source.price_changes} />
+          </>
+        }
+      />
     </FormTemplate>
   );
 }

@@ -1,12 +1,12 @@
 import IconPackage from "@tabler/icons-react-native/IconPackage";
 import { partition, xorBy } from "es-toolkit";
-import { useState, type ReactElement } from "react";
+import { memo, useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RecordList } from "@/components/templates/record-list";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
-import { ListRow, type RowSelection } from "@/components/ui/list-row";
+import { ListRow, RowSelectionContext } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
@@ -15,6 +15,41 @@ import { useProductIndex } from "@/hooks/use-product-index";
 import { joinDetails } from "@/lib/format";
 import { mapQueryState } from "@/lib/query-state";
 import type { Product } from "@domain";
+
+interface ProductOptionProps {
+  product: Product;
+  isOrdered: boolean;
+  isSelected: boolean;
+  onToggle: (product: Product) => void;
+}
+
+/** Memoized, because most keystrokes leave the visible rows as they are. */
+const ProductOption = memo(function ProductOption({
+  product,
+  isOrdered,
+  isSelected,
+  onToggle,
+}: ProductOptionProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  return (
+    <RowSelectionContext
+      value={isOrdered ? null : { role: "checkbox", isSelected, onToggle: () => onToggle(product) }}
+    >
+      <ListRow
+        title={product.name}
+        subtitle={joinDetails(product.sku, product.unit)}
+        trailing={
+          isOrdered ? (
+            <Badge tone="neutral" label={t("orders.inOrder")} />
+          ) : (
+            <Text variant="label">{formatMoney(product.unit_price)}</Text>
+          )
+        }
+      />
+    </RowSelectionContext>
+  );
+});
 
 interface ProductPickerProps {
   /** What this customer last bought comes first. */
@@ -26,7 +61,6 @@ interface ProductPickerProps {
 /** The content of a tall sheet. The selection is kept across searches. */
 export function ProductPicker({ customerId, orderedProductIds, onAdd }: ProductPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
   const [searchText, setSearchText] = useState("");
   const [selectedProducts, setSelectedProducts] = useState<Product[]>([]);
   const lastBoughtIds = new Set(
@@ -38,14 +72,10 @@ export function ProductPicker({ customerId, orderedProductIds, onAdd }: ProductP
     return partition(activeProducts, ({ id }) => lastBoughtIds.has(id)).flat();
   });
 
-  function getSelection(product: Product): RowSelection | null {
-    if (orderedProductIds.includes(product.id)) return null;
-    return {
-      role: "checkbox",
-      isSelected: selectedProducts.some(({ id }) => id === product.id),
-      onToggle: () => setSelectedProducts((current) => xorBy(current, [product], ({ id }) => id)),
-    };
-  }
+  const toggleProduct = useCallback(
+    (product: Product) => setSelectedProducts((current) => xorBy(current, [product], ({ id }) => id)),
+    [],
+  );
 
   return (
     <>
@@ -56,7 +86,6 @@ export function ProductPicker({ customerId, orderedProductIds, onAdd }: ProductP
         <RecordList
           query={products}
           isFiltered={searchText !== ""}
-          getSelection={getSelection}
           getSectionTitle={
             lastBoughtIds.size > 0
               ? ({ id }) => t(lastBoughtIds.has(id) ? "orders.lastBought" : "orders.otherProducts")
@@ -68,16 +97,11 @@ export function ProductPicker({ customerId, orderedProductIds, onAdd }: ProductP
             description: t("orders.noProductsHint"),
           }}
           renderRow={(product) => (
-            <ListRow
-              title={product.name}
-              subtitle={joinDetails(product.sku, product.unit)}
-              trailing={
-                orderedProductIds.includes(product.id) ? (
-                  <Badge tone="neutral" label={t("orders.inOrder")} />
-                ) : (
-                  <Text variant="label">{formatMoney(product.unit_price)}</Text>
-                )
-              }
+            <ProductOption
+              product={product}
+              isOrdered={orderedProductIds.includes(product.id)}
+              isSelected={selectedProducts.some(({ id }) => id === product.id)}
+              onToggle={toggleProduct}
             />
           )}
         />

@@ -2,22 +2,17 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  useKeyboardState,
-} from "react-native-keyboard-controller";
+import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Screen, type ScreenProps } from "./screen";
-import { ActionBar } from "./scroll-content";
 import type { ButtonProps } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { useServices } from "@/contexts/services-context";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { showToast } from "@/lib/toast";
+import { ActionBarHeightContext, FormScrollView } from "./form-scroll-view";
+import { Screen, type ScreenProps } from "./screen";
+import { ActionBar } from "./scroll-content";
 
-/** Leaves room for the error text under the focused field. */
-const FIELD_CLEARANCE = 40;
 /** At the default text size. In a lower window, the keyboard and the summary leave no room for the field. */
 const MIN_SUMMARY_WINDOW_HEIGHT = 700;
 
@@ -34,6 +29,8 @@ interface FormTemplateProps<Values extends FieldValues, Output> extends ScreenPr
   onDiscard?: () => void;
   /** For a form whose values are kept when the user leaves it. */
   isAutosaved?: boolean;
+  /** For a list that scrolls by itself, in a `FormScrollView`. */
+  isVirtualized?: boolean;
 }
 
 /** Fields that scroll clear of the keyboard, an action bar, and a question before edits are discarded. */
@@ -43,6 +40,7 @@ export function FormTemplate<Values extends FieldValues, Output>({
   summary,
   onDiscard,
   isAutosaved = false,
+  isVirtualized = false,
   children,
   ...screenProps
 }: FormTemplateProps<Values, Output>): ReactElement {
@@ -69,12 +67,15 @@ export function FormTemplate<Values extends FieldValues, Output>({
 
   return (
     <Screen {...screenProps}>
-      <KeyboardAwareScrollView
-        keyboardShouldPersistTaps="handled"
-        bottomOffset={actionBarHeight + FIELD_CLEARANCE}
-      >
-        <View className="gap-3 p-4">{children}</View>
-      </KeyboardAwareScrollView>
+      <ActionBarHeightContext value={actionBarHeight}>
+        {isVirtualized ? (
+          children
+        ) : (
+          <FormScrollView>
+            <View className="gap-3 p-4">{children}</View>
+          </FormScrollView>
+        )}
+      </ActionBarHeightContext>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height)}

@@ -1,14 +1,14 @@
 import IconPackage from "@tabler/icons-react-native/IconPackage";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { compact, unionBy } from "es-toolkit";
-import { useCallback, type ReactElement } from "react";
+import { useCallback, type ReactElement, type ReactNode } from "react";
 import { useFormState, useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { LineEditor } from "./line-editor";
-import { ProductPicker } from "./product-picker";
+import { FlatList, View } from "react-native";
 import { FieldErrorText } from "@/components/forms/field";
+import { FormScrollView } from "@/components/templates/form-scroll-view";
 import { Button } from "@/components/ui/button";
-import { CardBody, SectionCard } from "@/components/ui/card";
+import { Card, CardBody, CardHeader } from "@/components/ui/card";
 import { Sheet } from "@/components/ui/sheet";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import {
@@ -19,12 +19,20 @@ import {
   type Product,
   type TypedLine,
 } from "@domain";
+import { LineEditor } from "./line-editor";
+import { ProductPicker } from "./product-picker";
 
-export function LinesCard({
-  form,
-}: {
+/** In screens. An order has up to 500 lines, each with two text inputs. */
+const WINDOW_SIZE = 3;
+
+interface LineListProps {
   form: UseFormReturn<OrderFormValues, unknown, OrderFormOutput>;
-}): ReactElement {
+  /** The fields above the lines. */
+  header: ReactNode;
+}
+
+/** Not a FlashList: a recycled row would keep the keyboard focus while it shows another line. */
+export function LineList({ form, header }: LineListProps): ReactElement {
   const { t } = useTranslation();
   const { control, clearErrors, getValues, setValue } = form;
   const [lines, customerId] = useWatch({ control, name: ["lines", "customer_id"] });
@@ -56,14 +64,37 @@ export function LinesCard({
   }
 
   return (
-    <SectionCard icon={IconPackage} title={t("orders.products")}>
-      {lines.map((line, index) => (
-        <LineEditor key={line.product_id} {...line} index={index} onChange={replaceLine} />
-      ))}
-      <CardBody>
-        <Button variant="outline" icon={IconPlus} label={t("orders.addProducts")} onPress={picker.open} />
-        <FieldErrorText error={errors.lines} />
-      </CardBody>
+    <>
+      <FlatList
+        data={lines}
+        keyExtractor={(line) => line.product_id}
+        renderItem={({ item, index }) => <LineEditor {...item} index={index} onChange={replaceLine} />}
+        renderScrollComponent={(props) => <FormScrollView {...props} />}
+        windowSize={WINDOW_SIZE}
+        removeClippedSubviews={false}
+        contentContainerClassName="p-4"
+        ListHeaderComponent={
+          <View className="gap-3">
+            {header}
+            <Card className="rounded-b-none border-b-0">
+              <CardHeader icon={IconPackage} title={t("orders.products")} />
+            </Card>
+          </View>
+        }
+        ListFooterComponent={
+          <Card className="rounded-t-none border-t-0">
+            <CardBody>
+              <Button
+                variant="outline"
+                icon={IconPlus}
+                label={t("orders.addProducts")}
+                onPress={picker.open}
+              />
+              <FieldErrorText error={errors.lines} />
+            </CardBody>
+          </Card>
+        }
+      />
       {picker.isOpen && (
         <Sheet title={t("orders.addProducts")} isTall onClose={picker.close}>
           <ProductPicker
@@ -73,6 +104,6 @@ export function LinesCard({
           />
         </Sheet>
       )}
-    </SectionCard>
+    </>
   );
 }
