@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from "zustand";
+import { createStore, type Mutate, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import type { Services } from "@/services/types";
 
@@ -6,12 +6,15 @@ const FORMAT_VERSION = 1;
 
 export type StorageServices = Pick<Services, "storage" | "crashReporter">;
 
+/** Its `setState` can be awaited, for the write to storage. */
+export type PersistedStore<State> = Mutate<StoreApi<State>, [["zustand/persist", State]]>;
+
 /** A zustand store that is loaded from the row `key`, and saved to it after every update. */
 export async function loadPersistedStore<State extends object>(
   { storage, crashReporter }: StorageServices,
   key: string,
   initialState: State,
-): Promise<StoreApi<State>> {
+): Promise<PersistedStore<State>> {
   const store = createStore(
     persist(() => initialState, {
       name: key,

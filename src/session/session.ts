@@ -1,9 +1,8 @@
 import { isEqual, memoize, pick, retry } from "es-toolkit";
-import { createStore, type StoreApi } from "zustand";
-import { Workspace, type SessionServices } from "./workspace";
+import { createStore } from "zustand";
 import type { Backend } from "@/api/backend";
 import { AuthError } from "@/lib/errors";
-import { loadPersistedStore } from "@/lib/persisted-store";
+import { loadPersistedStore, type PersistedStore } from "@/lib/persisted-store";
 import { getBackoffDelay } from "@/offline/backoff";
 import { listenWithRetry } from "@/offline/listen-with-retry";
 import { createSerialQueue } from "@/offline/serial-queue";
@@ -11,6 +10,7 @@ import { CACHE_PREFIX, removeKeys } from "@/offline/storage-keys";
 import { loadUserStores } from "@/offline/user-stores";
 import type { Unsubscribe } from "@/services/types";
 import { COMPANY_ID, type Actor, type Company, type Profile } from "@domain";
+import { Workspace, type SessionServices } from "./workspace";
 
 const CLAIMS_RETRY_COUNT = 4;
 
@@ -30,7 +30,7 @@ type SessionState =
   | { status: "signed_out"; end: SessionEnd | null }
   | { status: "signed_in"; account: Account; workspace: Workspace };
 
-type AccountStore = StoreApi<{ account: Account | null }>;
+type AccountStore = PersistedStore<{ account: Account | null }>;
 
 function pickActor(profile: Profile): Actor {
   return pick(profile, ["id", "role", "team_id"]);
@@ -76,6 +76,7 @@ export class Session {
         await workspace.clock.synchronize(() =>
           this.backend.callFunction("recordSignIn", { sign_in_id: account.signInId }),
         );
+        await this.accountStore.setState({ account });
         await this.enterWorkspace(account, workspace);
       } catch (error) {
         await this.backend.auth.signOut();
@@ -209,7 +210,7 @@ export class Session {
 
     await this.leaveWorkspace();
     const unsentCount = state.workspace.stores.outbox.getEntries().length;
-    this.accountStore.setState({ account: null });
+    await this.accountStore.setState({ account: null });
     this.store.setState({ status: "signed_out", end: reason && { reason, unsentCount } }, true);
     await this.backend.auth.signOut();
   }

@@ -2,6 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import type { Conditions, LocationCondition, NetworkCondition } from "../../../dev/stand-ins/conditions";
 import type { TestUser } from "../../support/test-server";
 import { allowConsoleErrors } from "./console-errors";
+import { waitForStorageWrites } from "./storage";
 
 /** The first sign-in of a run waits for a function's cold start. */
 const SIGN_IN_TIMEOUT_MS = 45_000;
@@ -29,6 +30,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 /** A cold start at the link `path`. The session, the storage and the network condition persist. */
 export async function restartApp(page: Page, path = "/"): Promise<void> {
   allowConsoleErrors(page, ...CONNECTION_ERRORS);
+  await waitForStorageWrites(page);
   await page.goto(path);
 }
 
