@@ -16,6 +16,7 @@ import {
 } from "@domain";
 
 const DATE_LOCALES = { en: enGB, es };
+const LONG_YEAR_PATTERNS = { en: "yyyy", es: "'de' yyyy" };
 const LONG_DAY_PATTERNS = { en: "EEEE d MMMM", es: "EEEE d 'de' MMMM" };
 
 /** Dates and times are in the company's time zone. The year is shown only when it is not the current one. */
@@ -57,13 +58,13 @@ export function createFormatter(
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
   const percentFormat = new Intl.NumberFormat(locale, { style: "percent" });
 
-  function formatKey(key: DayKey, pattern: string): string {
+  function formatKey(key: DayKey, pattern: string, yearPattern = LONG_YEAR_PATTERNS[locale]): string {
     const isCurrentYear = key.slice(0, 4) === today.slice(0, 4);
-    return format(parseISO(key), isCurrentYear ? pattern : `${pattern} yyyy`, {
+    return format(parseISO(key), isCurrentYear ? pattern : `${pattern} ${yearPattern}`, {
       locale: DATE_LOCALES[locale],
     });
   }
-  const formatDay = (day: DayKey) => formatKey(day, "d MMM");
+  const formatDay = (day: DayKey) => formatKey(day, "d MMM", "yyyy");
   const formatDate = (instant: Instant) => formatDay(getDayKey(instant, timeZone));
   const formatTime = (instant: Instant) => getTimeOfDay(instant, timeZone);
 
