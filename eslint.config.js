@@ -57,7 +57,14 @@ module.exports = defineConfig(
     linterOptions: { reportUnusedDisableDirectives: "error" },
     rules: {
       "import/no-restricted-paths": ["error", { zones: importZones }],
-      "import/order": ["error", { alphabetize: { order: "asc" }, "newlines-between": "never" }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", "sibling", "index"],
+          alphabetize: { order: "asc" },
+          "newlines-between": "never",
+        },
+      ],
       // The icon package maps its paths to declaration files that do not exist.
       "import/no-unresolved": ["error", { ignore: ["^@tabler/icons-react-native/"] }],
       // TypeScript checks these, without parsing every dependency a second time.

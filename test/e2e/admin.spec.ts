@@ -1,6 +1,6 @@
+import { COMPANY_ID } from "@domain";
 import { buildCustomer, buildSubmittedOrder } from "../support/records";
 import { expect, pressButton, restartApp, signIn, test } from "./support";
-import { COMPANY_ID } from "@domain";
 
 let admin;
 let page;
@@ -87,6 +87,7 @@ test("a demoted admin loses the Admin area", async ({ server }) => {
     role: "manager",
     team_id: "north",
   });
+  await expect(page.getByRole("heading", { name: "North" })).toBeVisible();
 
   await restartApp(page, "/admin/users");
 

@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { range } from "es-toolkit";
+import { MAX_IMPORT_BYTES, MAX_IMPORT_CHUNK_SIZE } from "@domain";
 import { buildProduct } from "../support/records";
 import {
   allowConsoleErrors,
@@ -13,13 +14,12 @@ import {
   signInAtPath,
   test,
 } from "./support";
-import { MAX_IMPORT_BYTES, MAX_IMPORT_CHUNK_SIZE } from "@domain";
 
 const readSample = (kind) => readFileSync(`test/fixtures/imports/${kind}.csv`);
 const chooseFile = (page, content) => pickFile(getButton(page, "Choose file"), "list.csv", content);
 
 async function openImport(server, openPhone, kind) {
-  return signInAtPath(await openPhone(), await server.createUser({ role: "admin" }), `/import/${kind}`);
+  return signInAtPath(await openPhone(), await server.createUser({ role: "admin" }), `/admin/import/${kind}`);
 }
 
 async function finishImport(page, buttonName) {
@@ -89,7 +89,7 @@ test("customers get the owner that is chosen once, and a second import changes n
   await finishImport(page, "Import 4 rows");
   expect(await server.listRecords("customers", ["owner_id", "==", rep.id])).toHaveLength(4);
 
-  await restartApp(page, "/import/customers");
+  await restartApp(page, "/admin/import/customers");
   await chooseFile(page, readSample("customers"));
   await pressButton(page, "Preview");
 
@@ -159,4 +159,16 @@ test("the template is that of the chosen kind", async ({ server, openPhone }) =>
     name: "Users template.csv",
     text: "\uFEFFE-mail,Full name,Role,Team",
   });
+});
+
+test("a phone whose region writes decimal commas shares files with semicolons", async ({
+  server,
+  openPhone,
+}) => {
+  const admin = await server.createUser({ role: "admin" });
+  const page = await signInAtPath(await openPhone({ locale: "de-DE" }), admin, "/admin/import/products");
+
+  const { text } = await readSharedCsv(getButton(page, "Share template"));
+
+  expect(text).toContain("SKU;Name;");
 });

@@ -2,7 +2,7 @@ import { buildProduct } from "../support/records";
 import { expect, pressButton, setNetwork, signInAtPath, test } from "./support";
 
 async function openProducts(server, openPhone) {
-  return signInAtPath(await openPhone(), await server.createUser({ role: "admin" }), "/products");
+  return signInAtPath(await openPhone(), await server.createUser({ role: "admin" }), "/admin/products");
 }
 
 async function fillNewProduct(page, sku) {

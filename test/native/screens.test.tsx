@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { AccessibilityInfo, Appearance } from "react-native";
+import { COMPANY_CHANNEL, SECOND_MS } from "@domain";
 import { openLink, setUpPhoneApp } from "./support/phone-app";
 import { admin, manager, rep, TODAY } from "./support/server-records";
-import { COMPANY_CHANNEL, SECOND_MS } from "@domain";
 
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("@/api/backend", () => jest.requireActual("./support/backend-mock"));
@@ -50,9 +50,9 @@ test.each([
   ["admin/teams/north", admin, "2 members"],
   ["admin/targets", admin, "Company total"],
   ["admin/integration", admin, "Corner Shop"],
-  ["products", admin, "Espresso beans"],
-  ["product-form?id=beans", admin, "SKU"],
-  ["import/products", admin, "Choose file"],
+  ["admin/products", admin, "Espresso beans"],
+  ["admin/product-form?id=beans", admin, "SKU"],
+  ["admin/import/products", admin, "Choose file"],
 ])("roundbook://%s opens with all of its text inside Text", async (path, profile, expectedText) => {
   await openLink(profile, path);
 

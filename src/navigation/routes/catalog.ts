@@ -1,8 +1,8 @@
-import type { RouteTable } from "../types";
 import { ProductFormScreen } from "@/screens/catalog/product-form-screen";
 import { ProductListScreen } from "@/screens/catalog/product-list-screen";
 import { ImportScreen } from "@/screens/imports/import-screen";
 import type { ImportKind } from "@domain";
+import type { RouteTable } from "../types";
 
 export type CatalogParams = {
   Products: undefined;
@@ -11,7 +11,7 @@ export type CatalogParams = {
 };
 
 export const catalogRoutes: RouteTable<CatalogParams> = {
-  Products: { component: ProductListScreen, path: "products", roles: ["admin"] },
-  ProductForm: { component: ProductFormScreen, path: "product-form", roles: ["admin"] },
-  Import: { component: ImportScreen, path: "import/:kind", roles: ["admin"] },
+  Products: { component: ProductListScreen, path: "admin/products", roles: ["admin"] },
+  ProductForm: { component: ProductFormScreen, path: "admin/product-form", roles: ["admin"] },
+  Import: { component: ImportScreen, path: "admin/import/:kind", roles: ["admin"] },
 };

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
-import type { CompanyRecords } from "../../../dev/demo/generate-company";
 import { COMPANY_CHANNEL, getDayKey, getMonthKey, getMonthRange, type Role } from "@domain";
+import type { CompanyRecords } from "../../../dev/demo/generate-company";
 
 const LOAD_TIMEOUT_MS = 60_000;
 
@@ -56,9 +56,9 @@ export function listScreens(role: Role, company: CompanyRecords): { name: string
     Teams: "/admin/teams",
     TeamDetail: `/admin/teams/${rep.team_id}`,
     Targets: "/admin/targets",
-    Products: "/products",
-    ProductForm: `/product-form?id=${company.products[0].id}`,
-    Import: "/import/customers",
+    Products: "/admin/products",
+    ProductForm: `/admin/product-form?id=${company.products[0].id}`,
+    Import: "/admin/import/customers",
     DeletionRequests: "/admin/deletion-requests",
     IntegrationLog: "/admin/integration",
   };
