@@ -4,8 +4,8 @@ import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { z } from "zod";
-import { createFirstAdmin } from "./src/accounts/first-admin";
 import { companyFieldsSchema, emailSchema, nameSchema } from "@domain";
+import { createFirstAdmin } from "./src/accounts/first-admin";
 
 const USAGE = `Usage: npm run create-first-admin -- --project PROJECT_ID --name "Full Name" --email ADDRESS \\
   --company "Company Name" --currency EUR --time-zone Europe/Madrid`;

@@ -1,13 +1,13 @@
 import { mapValues } from "es-toolkit";
 import { onCall } from "firebase-functions/https";
 import { onSchedule } from "firebase-functions/scheduler";
+import { DISPATCH_FUNCTION_NAME } from "@domain";
 import { dispatchRequest } from "./dispatch";
 import { createIntegrationFunctions } from "./integration/functions";
 import { SCHEDULED_JOBS } from "./jobs";
 import type { ServerDependencies } from "./lib/context";
 import { isAccountDeactivated } from "./session/account-status";
 import { createTriggers } from "./triggers";
-import { DISPATCH_FUNCTION_NAME } from "@domain";
 
 const TIMEOUT_SECONDS = 540;
 

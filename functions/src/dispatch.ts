@@ -1,6 +1,7 @@
 import type { Firestore } from "firebase-admin/firestore";
 import { HttpsError, type CallableRequest } from "firebase-functions/https";
 import { z } from "zod";
+import { CALLABLES, RefusalError, type CallableContract, type CallableName, type Profile } from "@domain";
 import { accountHandlers } from "./accounts/handlers";
 import { catalogHandlers } from "./catalog/handlers";
 import { customerHandlers } from "./customers/handlers";
@@ -12,7 +13,6 @@ import { getRecord } from "./lib/records";
 import { orderHandlers } from "./orders/handlers";
 import { sessionHandlers } from "./session/handlers";
 import { targetHandlers } from "./targets/handlers";
-import { CALLABLES, RefusalError, type CallableContract, type CallableName, type Profile } from "@domain";
 
 type DispatchRequest = Pick<CallableRequest<unknown>, "auth" | "data">;
 

@@ -1,12 +1,12 @@
 import type { Firestore } from "firebase-admin/firestore";
 import { onDocumentCreated, onDocumentWritten } from "firebase-functions/firestore";
+import { decodeRecord, type EditableCollection } from "@domain";
 import { recordCustomerAdded, syncEvents } from "./activity/record-events";
 import { updateLastVisit } from "./customers/last-visit";
 import { updateFigures } from "./figures/update-figures";
 import { pushOrderOnApproval } from "./integration/push-order";
 import type { ServerDependencies } from "./lib/context";
 import { decodeWrite, type RecordWrite } from "./lib/record-write";
-import { decodeRecord, type EditableCollection } from "@domain";
 
 type WriteHandler<C extends EditableCollection> = (
   database: Firestore,

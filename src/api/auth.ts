@@ -8,11 +8,11 @@ import {
   verifyPasswordResetCode,
 } from "firebase/auth";
 import { httpsCallable } from "firebase/functions";
-import type { FirebaseConnection } from "./connection";
-import { awaitRequest } from "./request";
 import { AuthError, type AuthFailure } from "@/lib/errors";
 import type { Unsubscribe } from "@/services/types";
 import type { Actor } from "@domain";
+import type { FirebaseConnection } from "./connection";
+import { awaitRequest } from "./request";
 
 const FAILURES_BY_CODE: Record<string, AuthFailure> = {
   "auth/invalid-credential": "wrong_credentials",

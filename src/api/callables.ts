@@ -1,6 +1,4 @@
 import { httpsCallable } from "firebase/functions";
-import type { FirebaseConnection } from "./connection";
-import { awaitRequest, REQUEST_TIMEOUT_MS } from "./request";
 import {
   DISPATCH_FUNCTION_NAME,
   RefusalError,
@@ -8,6 +6,8 @@ import {
   type CallableName,
   type CallableOutput,
 } from "@domain";
+import type { FirebaseConnection } from "./connection";
+import { awaitRequest, REQUEST_TIMEOUT_MS } from "./request";
 
 /** Rejects with `RefusalError` or `ConnectionError`. */
 export type CallFunction = <Name extends CallableName>(

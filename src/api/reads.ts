@@ -18,7 +18,6 @@ import {
   type QueryConstraint,
   type QuerySnapshot,
 } from "firebase/firestore";
-import { awaitRequest, convertFirebaseError } from "./request";
 import type { Unsubscribe } from "@/services/types";
 import {
   decodeRecord,
@@ -28,6 +27,7 @@ import {
   type RecordQuery,
   type Records,
 } from "@domain";
+import { awaitRequest, convertFirebaseError } from "./request";
 
 /** A query can return a whole product list over a poor link. */
 const QUERY_TIMEOUT_MS = 3 * MINUTE_MS;

@@ -1,8 +1,4 @@
 import { doc, runTransaction, serverTimestamp, type Firestore, type Transaction } from "firebase/firestore";
-import type { CallFunction } from "./callables";
-import type { FirebaseConnection } from "./connection";
-import { decodeDocument } from "./reads";
-import { awaitRequest, REQUEST_TIMEOUT_MS, RulesDenialError } from "./request";
 import { ConnectionError } from "@/lib/errors";
 import {
   commitChange,
@@ -13,6 +9,10 @@ import {
   type ChangeResult,
   type RecordTransaction,
 } from "@domain";
+import type { CallFunction } from "./callables";
+import type { FirebaseConnection } from "./connection";
+import { decodeDocument } from "./reads";
+import { awaitRequest, REQUEST_TIMEOUT_MS, RulesDenialError } from "./request";
 
 export interface WriteApi {
   /** One attempt that fails without a connection. `setDoc` would instead hang and commit on reconnection. */

@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import { useRequiredContext } from "./required-context";
 import type { Company, Profile } from "@domain";
+import { useRequiredContext } from "./required-context";
 
 export const AccountContext = createContext<{ profile: Profile; company: Company } | null>(null);
 AccountContext.displayName = "AccountContext";

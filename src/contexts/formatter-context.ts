@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import { useRequiredContext } from "./required-context";
 import type { Formatter } from "@/lib/format";
+import { useRequiredContext } from "./required-context";
 
 export const FormatterContext = createContext<Formatter | null>(null);
 FormatterContext.displayName = "FormatterContext";

@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import { useRequiredContext } from "./required-context";
 import type { Services } from "@/services/types";
+import { useRequiredContext } from "./required-context";
 
 export const ServicesContext = createContext<Services | null>(null);
 ServicesContext.displayName = "ServicesContext";

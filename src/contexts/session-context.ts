@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import { useRequiredContext } from "./required-context";
 import type { Session } from "@/session/session";
+import { useRequiredContext } from "./required-context";
 
 export const SessionContext = createContext<Session | null>(null);
 SessionContext.displayName = "SessionContext";

@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import { useRequiredContext } from "./required-context";
 import type { ColorScheme, Palette } from "@/constants/colors";
+import { useRequiredContext } from "./required-context";
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];

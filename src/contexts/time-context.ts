@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import { useRequiredContext } from "./required-context";
 import type { DayKey, Instant } from "@domain";
+import { useRequiredContext } from "./required-context";
 
 export const NowContext = createContext<Instant | null>(null);
 NowContext.displayName = "NowContext";

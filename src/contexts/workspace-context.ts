@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import { useRequiredContext } from "./required-context";
 import type { Workspace } from "@/session/workspace";
+import { useRequiredContext } from "./required-context";
 
 export const WorkspaceContext = createContext<Workspace | null>(null);
 WorkspaceContext.displayName = "WorkspaceContext";

@@ -1,15 +1,15 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { AppState } from "react-native";
-import { AccountContext } from "./account-context";
-import { FormatterContext } from "./formatter-context";
-import { NowContext, TodayContext } from "./time-context";
-import { WorkspaceContext } from "./workspace-context";
 import { createFormatter } from "@/lib/format";
 import { getDeviceLocale } from "@/lib/i18n";
 import type { Account } from "@/session/session";
 import type { Workspace } from "@/session/workspace";
 import { getDayKey, SECOND_MS } from "@domain";
+import { AccountContext } from "./account-context";
+import { FormatterContext } from "./formatter-context";
+import { NowContext, TodayContext } from "./time-context";
+import { WorkspaceContext } from "./workspace-context";
 
 const CLOCK_INTERVAL_MS = 15 * SECOND_MS;
 

@@ -1,4 +1,5 @@
 import type { FunctionComponent } from "react";
+import type { Role } from "@domain";
 import { GoingQuietTile } from "./tiles/going-quiet-tile";
 import { LeaderboardTile } from "./tiles/leaderboard-tile";
 import { NoActivityTile } from "./tiles/no-activity-tile";
@@ -15,7 +16,6 @@ import { UnsubmittedOrdersTile } from "./tiles/unsubmitted-orders-tile";
 import { MonthControl, TeamControl } from "./tiles/view-controls";
 import { VisitStatusTile } from "./tiles/visit-status-tile";
 import type { DashboardView } from "./use-dashboard-view";
-import type { Role } from "@domain";
 
 const SUPERVISOR_TILES = [
   MonthControl,

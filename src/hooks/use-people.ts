@@ -1,9 +1,9 @@
 import { keyBy, sortBy } from "es-toolkit";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useWorkingSet } from "./data/use-working-set";
 import { useActor } from "@/contexts/account-context";
 import { canAccess, foldText, type Profile } from "@domain";
+import { useWorkingSet } from "./data/use-working-set";
 
 /** Returns a lookup of display names. Names are never copied onto records, so anonymizing reaches every screen. */
 export function usePersonName(): (userId: string) => string {

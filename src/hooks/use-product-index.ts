@@ -1,6 +1,6 @@
-import { useWorkingSet } from "./data/use-working-set";
 import { mapQueryState, type QueryState } from "@/lib/query-state";
 import { buildProductIndex, type Product, type ProductIndex } from "@domain";
+import { useWorkingSet } from "./data/use-working-set";
 
 /** Shared by every screen, so that the index is rebuilt only when the products change. */
 const indexes = new WeakMap<Product[], ProductIndex>();

@@ -1,8 +1,8 @@
 import { sortBy } from "es-toolkit";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useWorkingSet } from "./data/use-working-set";
 import { foldText, type Team } from "@domain";
+import { useWorkingSet } from "./data/use-working-set";
 
 export function useTeams(): Team[] {
   const teams = useWorkingSet("teams").data;

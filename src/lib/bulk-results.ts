@@ -1,6 +1,6 @@
 import { mapAsync } from "es-toolkit";
-import { getErrorMessage } from "./error-message";
 import type { Order } from "@domain";
+import { getErrorMessage } from "./error-message";
 
 export interface ItemOutcome {
   isSuccess: boolean;

@@ -1,7 +1,7 @@
 import type { ParseKeys } from "i18next";
+import { LIMITS, RefusalError } from "@domain";
 import { AuthError, ConnectionError, StorageError } from "./errors";
 import { i18n } from "./i18n";
-import { LIMITS, RefusalError } from "@domain";
 
 export function getErrorMessage(error: unknown): string {
   if (error instanceof RefusalError) return i18n.t(`refusals.${error.reason}`);

@@ -1,6 +1,6 @@
+import { LIMITS, type ImportProblem } from "@domain";
 import { getValidationMessage } from "./error-message";
 import { i18n } from "./i18n";
-import { LIMITS, type ImportProblem } from "@domain";
 
 const MAX_QUOTED_LENGTH = 40;
 

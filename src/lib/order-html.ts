@@ -1,7 +1,7 @@
 import { compact, escape } from "es-toolkit";
 import type { TFunction } from "i18next";
-import { joinDetails, type Formatter } from "./format";
 import type { Customer, Order } from "@domain";
+import { joinDetails, type Formatter } from "./format";
 
 const STYLES = `
   @page { margin: 16mm }

@@ -1,5 +1,7 @@
 import { mapValues } from "es-toolkit";
 import type { ReactElement } from "react";
+import { useActor } from "@/contexts/account-context";
+import { NotFoundScreen } from "@/screens/not-found-screen";
 import { accountRoutes } from "./routes/accounts";
 import { catalogRoutes } from "./routes/catalog";
 import { generalRoutes } from "./routes/general";
@@ -13,8 +15,6 @@ import { visitRoutes } from "./routes/visits";
 import { StackNavigator, type StackRoute } from "./stack-navigator";
 import { TabNavigator } from "./tab-navigator";
 import { TABS } from "./tabs";
-import { useActor } from "@/contexts/account-context";
-import { NotFoundScreen } from "@/screens/not-found-screen";
 
 const ROUTES: Record<string, StackRoute> = {
   Tabs: { component: TabNavigator, path: "", screens: mapValues(TABS, ({ path }) => path) },

@@ -10,11 +10,11 @@ import { mapValues } from "es-toolkit";
 import { createURL } from "expo-linking";
 import { useMemo, useState, type ComponentType, type ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
-import { claimLaunchLink } from "./launch-link";
-import type { RouteDefinition, RouteName, StackParams } from "./types";
 import { ConfirmationDialog } from "@/components/ui/confirmation-dialog";
 import { OverlayHost } from "@/components/ui/overlay";
 import { useTheme } from "@/contexts/theme-context";
+import { claimLaunchLink } from "./launch-link";
+import type { RouteDefinition, RouteName, StackParams } from "./types";
 
 const Stack = createNativeStackNavigator();
 

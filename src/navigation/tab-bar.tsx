@@ -2,10 +2,10 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { TABS, type TabName } from "./tabs";
 import { CountBadge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { TABS, type TabName } from "./tabs";
 
 const useNoBadge = () => 0;
 

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { useActor } from "@/contexts/account-context";
 import { TabBar } from "./tab-bar";
 import { TABS } from "./tabs";
-import { useActor } from "@/contexts/account-context";
 
 const Tabs = createBottomTabNavigator();
 

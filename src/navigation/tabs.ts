@@ -4,7 +4,6 @@ import IconChecklist from "@tabler/icons-react-native/IconChecklist";
 import IconHome from "@tabler/icons-react-native/IconHome";
 import IconMessages from "@tabler/icons-react-native/IconMessages";
 import IconReceipt from "@tabler/icons-react-native/IconReceipt";
-import type { RouteDefinition, TabParams } from "./types";
 import type { IconGlyph } from "@/components/ui/icon";
 import { useApprovalCount } from "@/hooks/approvals/use-approval-count";
 import { useUnreadCount } from "@/hooks/messages/use-unread-count";
@@ -15,6 +14,7 @@ import { OrderListScreen } from "@/screens/orders/order-list-screen";
 import { ReportScreen } from "@/screens/reports/report-screen";
 import { TaskListScreen } from "@/screens/tasks/task-list-screen";
 import { SUPERVISOR_ROLES } from "@domain";
+import type { RouteDefinition, TabParams } from "./types";
 
 export type TabName = keyof TabParams;
 

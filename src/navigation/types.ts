@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { FunctionComponent } from "react";
+import type { Role } from "@domain";
 import type { AccountParams } from "./routes/accounts";
 import type { AuthParams } from "./routes/auth";
 import type { CatalogParams } from "./routes/catalog";
@@ -12,7 +13,6 @@ import type { ReportParams } from "./routes/reports";
 import type { SalesParams } from "./routes/sales";
 import type { TaskParams } from "./routes/tasks";
 import type { VisitParams } from "./routes/visits";
-import type { Role } from "@domain";
 
 export type TabParams = Record<"Home" | "Tasks" | "Customers" | "Orders" | "Team" | "Reports", undefined>;
 

@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import type { QueryClient } from "@tanstack/react-query";
 import { persistQueryClientRestore, persistQueryClientSave } from "@tanstack/react-query-persist-client";
 import { throttle } from "es-toolkit";
+import type { StorageServices } from "@/lib/persisted-store";
 import { createChunkedStorage } from "./chunked-storage";
 import { createEvictingStorage } from "./evicting-storage";
 import { VIEWED_SEGMENT } from "./record-cache";
@@ -9,7 +10,6 @@ import { createSerialQueue } from "./serial-queue";
 import { getCacheKey } from "./storage-keys";
 import { serializeViewedSegment } from "./viewed-segment";
 import { WORKING_SET_PART_NAMES } from "./working-set-parts";
-import type { StorageServices } from "@/lib/persisted-store";
 
 const FORMAT_VERSION = "1";
 const SAVE_THROTTLE_MS = 250;

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
-import { removeKeys } from "./storage-keys";
 import type { KeyValueStorage } from "@/services/types";
+import { removeKeys } from "./storage-keys";
 
 /** At up to 3 bytes for each UTF-16 unit, a chunk stays under the 2 MB that Android can read as one row. */
 const CHUNK_LENGTH = 500_000;

@@ -1,6 +1,6 @@
-import { removeKeys } from "./storage-keys";
 import { StorageError } from "@/lib/errors";
 import type { KeyValueStorage } from "@/services/types";
+import { removeKeys } from "./storage-keys";
 
 /** When a write fails, frees space by removing the rows under each of `evictablePrefixes` in turn. */
 export function createEvictingStorage(

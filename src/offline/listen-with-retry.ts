@@ -1,8 +1,8 @@
-import { getBackoffDelay } from "./backoff";
 import type { Observer } from "@/api/reads";
 import { isExpectedError } from "@/lib/errors";
 import type { Unsubscribe } from "@/services/types";
 import { SECOND_MS } from "@domain";
+import { getBackoffDelay } from "./backoff";
 
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 

@@ -1,11 +1,11 @@
 import { hashKey, type QueryKey } from "@tanstack/react-query";
 import { omit } from "es-toolkit";
 import { createStore } from "zustand";
-import { CONNECTING, listenWithRetry, type ListenerState } from "./listen-with-retry";
-import { getResultKey, VIEWED_SEGMENT, type RecordCache } from "./record-cache";
 import type { Observer, ReadApi } from "@/api/reads";
 import type { Unsubscribe } from "@/services/types";
 import type { Collection, RecordQuery, Records } from "@domain";
+import { CONNECTING, listenWithRetry, type ListenerState } from "./listen-with-retry";
+import { getResultKey, VIEWED_SEGMENT, type RecordCache } from "./record-cache";
 
 /** With `recordId`, the query is for that one record, which the rules check as a `get`. */
 export type LiveQuery<C extends Collection> = RecordQuery<C> & { recordId?: string };

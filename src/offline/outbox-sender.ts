@@ -1,6 +1,3 @@
-import { getBackoffDelay } from "./backoff";
-import type { Outbox } from "./outbox";
-import { findRefusedEntry, isReadyToSend, type OutboxEntry } from "./outbox-entry";
 import { ConnectionError, isExpectedError } from "@/lib/errors";
 import type { Unsubscribe } from "@/services/types";
 import {
@@ -11,6 +8,9 @@ import {
   type ChangeResult,
   type RefusalReason,
 } from "@domain";
+import { getBackoffDelay } from "./backoff";
+import type { Outbox } from "./outbox";
+import { findRefusedEntry, isReadyToSend, type OutboxEntry } from "./outbox-entry";
 
 const DEFAULT_CONCURRENCY = 10;
 const FLUSH_TIMEOUT_MS = 15 * SECOND_MS;

@@ -1,9 +1,9 @@
 import { sortBy } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand";
+import type { KeyValueStorage } from "@/services/types";
 import type { OutboxEntry } from "./outbox-entry";
 import { createSerialQueue } from "./serial-queue";
 import { getUserKey, listKeys } from "./storage-keys";
-import type { KeyValueStorage } from "@/services/types";
 
 const FORMAT_VERSION = 1;
 

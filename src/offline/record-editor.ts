@@ -1,8 +1,4 @@
 import { compact, isEqual, pickBy, uniq } from "es-toolkit";
-import type { Outbox } from "./outbox";
-import { appendToEntry, getPendingUpdates } from "./outbox-entry";
-import type { RecordCache } from "./record-cache";
-import { createSerialQueue } from "./serial-queue";
 import {
   applyChange,
   getReferences,
@@ -14,6 +10,10 @@ import {
   type EditableFields,
   type Records,
 } from "@domain";
+import type { Outbox } from "./outbox";
+import { appendToEntry, getPendingUpdates } from "./outbox-entry";
+import type { RecordCache } from "./record-cache";
+import { createSerialQueue } from "./serial-queue";
 
 type Fields<C extends EditableCollection> = Partial<EditableFields[C]>;
 type Edit<C extends EditableCollection> = Pick<

@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand";
-import type { Outbox } from "./outbox";
 import { correctChangeTimes, MINUTE_MS, SECOND_MS, type Instant } from "@domain";
+import type { Outbox } from "./outbox";
 
 /** A smaller difference between two readings is network latency. */
 const LATENCY_TOLERANCE_MS = SECOND_MS;

@@ -1,11 +1,11 @@
 import type { StoreApi } from "zustand";
+import { loadPersistedStore, type StorageServices } from "@/lib/persisted-store";
+import type { ChangeResult, EditableCollection, Instant } from "@domain";
 import { createEvictingStorage } from "./evicting-storage";
 import { Outbox } from "./outbox";
 import { VIEWED_SEGMENT } from "./record-cache";
 import type { ClockReading } from "./server-clock";
 import { CACHE_PREFIX, getCacheKey, getUserKey } from "./storage-keys";
-import { loadPersistedStore, type StorageServices } from "@/lib/persisted-store";
-import type { ChangeResult, EditableCollection, Instant } from "@domain";
 
 export interface ConflictNotice {
   collection: EditableCollection;

@@ -1,10 +1,10 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
-import type { StartupResult } from "./start-app";
-import { StartupFailureScreen } from "./startup-failure-screen";
 import { AppShell } from "@/components/shell/app-shell";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { Root } from "@/root";
+import type { StartupResult } from "./start-app";
+import { StartupFailureScreen } from "./startup-failure-screen";
 
 export function PhoneApp({ startup }: { startup: Promise<StartupResult> }): ReactElement | null {
   const result = useAsyncValue(() => startup);

@@ -1,5 +1,4 @@
 import Constants from "expo-constants";
-import { parseSettings, type Settings } from "./settings";
 import { connectFirebase, type FirebaseConnection, type FirebaseSettings } from "@/api/connection";
 import { createSecurePersistence } from "@/api/secure-persistence";
 import { NativeDatePicker } from "@/components/ui/native-date-picker";
@@ -12,6 +11,7 @@ import { startNetworkMonitor } from "@/services/network";
 import { startPinning } from "@/services/pinning";
 import { storage } from "@/services/storage";
 import type { Services } from "@/services/types";
+import { parseSettings, type Settings } from "./settings";
 
 export type StartupFailure =
   { status: "invalid_settings"; invalidNames: string[] } | { status: "pinning_failed" | "firebase_failed" };

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { StartupFailure } from "./start-app";
 import { EmptyState } from "@/components/ui/empty-state";
+import type { StartupFailure } from "./start-app";
 
 export function StartupFailureScreen({ failure }: { failure: StartupFailure }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain";
 import { setUpPhones } from "../support/jest-phones";
 import { setUpTestServer } from "../support/jest-server";
 import { buildCustomer } from "../support/records";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain";
 
 const server = setUpTestServer();
 const openPhone = setUpPhones(server);

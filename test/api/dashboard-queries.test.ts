@@ -1,8 +1,8 @@
+import { buildFigureOrdersQuery, buildFigureVisitsQuery } from "@/hooks/figures/figure-records";
+import { getMonthRange } from "@domain";
 import { setUpPhones } from "../support/jest-phones";
 import { setUpTestServer } from "../support/jest-server";
 import { buildCompletedVisit, buildCustomer, buildProfile, buildSubmittedOrder } from "../support/records";
-import { buildFigureOrdersQuery, buildFigureVisitsQuery } from "@/hooks/figures/figure-records";
-import { getMonthRange } from "@domain";
 
 const server = setUpTestServer();
 const openPhone = setUpPhones(server);

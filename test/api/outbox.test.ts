@@ -1,11 +1,11 @@
 import { delay } from "es-toolkit";
+import { submitDraft } from "@/hooks/orders/submit-draft";
+import { ConnectionError, StorageError } from "@/lib/errors";
 import { buildUpdateChange } from "../support/changes";
 import { setUpPhones } from "../support/jest-phones";
 import { setUpTestServer } from "../support/jest-server";
 import { buildCustomer, buildLine, buildOrder, buildProduct } from "../support/records";
 import { waitUntil } from "../support/wait-until";
-import { submitDraft } from "@/hooks/orders/submit-draft";
-import { ConnectionError, StorageError } from "@/lib/errors";
 
 const server = setUpTestServer();
 const openPhone = setUpPhones(server);

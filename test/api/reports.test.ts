@@ -1,9 +1,4 @@
 import { range } from "es-toolkit";
-import { buildSignInEvent } from "../../functions/src/activity/events";
-import { setUpPhones } from "../support/jest-phones";
-import { setUpTestServer } from "../support/jest-server";
-import { buildCompletedVisit, buildCustomer, buildSubmittedOrder, buildVisit } from "../support/records";
-import { buildExportOptions, parseCsv } from "../support/reports";
 import {
   EXPORT_KINDS,
   ExportAbortedError,
@@ -15,6 +10,11 @@ import { EXPORT_PAGE_SIZE } from "@/hooks/reports/fetch-pages";
 import { buildFlaggedVisitsQuery } from "@/hooks/reports/queries";
 import { ConnectionError } from "@/lib/errors";
 import { REPORT_FLAGS, type ActivityEvent } from "@domain";
+import { buildSignInEvent } from "../../functions/src/activity/events";
+import { setUpPhones } from "../support/jest-phones";
+import { setUpTestServer } from "../support/jest-server";
+import { buildCompletedVisit, buildCustomer, buildSubmittedOrder, buildVisit } from "../support/records";
+import { buildExportOptions, parseCsv } from "../support/reports";
 
 const NOON = Date.parse("2026-01-15T12:00:00Z");
 const JANUARY = { from: "2026-01-01", to: "2026-01-31" };

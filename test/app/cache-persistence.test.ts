@@ -1,10 +1,10 @@
 import { range } from "es-toolkit";
-import { AndroidStorage } from "../support/device";
-import { buildCustomer, buildProduct, buildProfile } from "../support/records";
 import { persistCache } from "@/offline/cache-persistence";
 import { createChunkedStorage } from "@/offline/chunked-storage";
 import { getResultKey, RecordCache, VIEWED_SEGMENT } from "@/offline/record-cache";
 import { DAY_MS } from "@domain";
+import { AndroidStorage } from "../support/device";
+import { buildCustomer, buildProduct, buildProfile } from "../support/records";
 
 const rep = buildProfile();
 

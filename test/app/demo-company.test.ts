@@ -1,6 +1,4 @@
 import { groupBy, sortBy, uniq } from "es-toolkit";
-import { getDemoOptions } from "../../dev/demo";
-import { generateCompany } from "../../dev/demo/generate-company";
 import {
   customerFieldsSchema,
   DAY_MS,
@@ -12,6 +10,8 @@ import {
   VISIT_STATUSES,
   visitFieldsSchema,
 } from "@domain";
+import { getDemoOptions } from "../../dev/demo";
+import { generateCompany } from "../../dev/demo/generate-company";
 
 function listStatuses(records) {
   return new Set(records.map((record) => record.status));

@@ -1,8 +1,8 @@
 import fc from "fast-check";
-import { buildLine, buildProduct } from "../support/records";
-import { OutboxSimulation } from "./outbox-simulation";
 import { findRefusedEntry, isFixable } from "@/offline/outbox-entry";
 import { HOUR_MS, TASK_MOVES } from "@domain";
+import { buildLine, buildProduct } from "../support/records";
+import { OutboxSimulation } from "./outbox-simulation";
 
 const SEED = 20270108;
 const product = buildProduct();

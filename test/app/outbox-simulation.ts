@@ -1,7 +1,4 @@
 import { delay } from "es-toolkit";
-import { AndroidStorage } from "../support/device";
-import { MemoryStore } from "../support/memory-store";
-import { buildProfile } from "../support/records";
 import { ConnectionError } from "@/lib/errors";
 import { Outbox } from "@/offline/outbox";
 import { OutboxSender } from "@/offline/outbox-sender";
@@ -9,6 +6,9 @@ import { getResultKey, RecordCache } from "@/offline/record-cache";
 import { RecordEditor } from "@/offline/record-editor";
 import { createSerialQueue } from "@/offline/serial-queue";
 import { commitChange } from "@domain";
+import { AndroidStorage } from "../support/device";
+import { MemoryStore } from "../support/memory-store";
+import { buildProfile } from "../support/records";
 
 interface RequestFault {
   outcome: "delivered" | "request_dropped" | "reply_lost";

@@ -1,6 +1,6 @@
+import { MINUTE_MS } from "@domain";
 import { buildCustomer, buildTask } from "../support/records";
 import { OutboxSimulation } from "./outbox-simulation";
-import { MINUTE_MS } from "@domain";
 
 let simulation: OutboxSimulation;
 

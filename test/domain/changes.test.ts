@@ -1,4 +1,5 @@
 import { range } from "es-toolkit";
+import { buildHandoverFields, DAY_MS, HOUR_MS, isTaskOverdue, LIMITS } from "@domain";
 import { buildCreateChange, buildDeleteChange, buildNextChange, buildUpdateChange } from "../support/changes";
 import { MemoryStore } from "../support/memory-store";
 import {
@@ -9,7 +10,6 @@ import {
   buildSubmittedOrder,
   buildTask,
 } from "../support/records";
-import { buildHandoverFields, DAY_MS, HOUR_MS, isTaskOverdue, LIMITS } from "@domain";
 
 const NOW = Date.parse("2027-01-07T18:00Z");
 const rep = buildProfile();

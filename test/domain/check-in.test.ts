@@ -1,5 +1,5 @@
-import { buildCustomer, buildOpenVisit, buildProfile } from "../support/records";
 import { buildCheckInPosition, checkOutFormSchema, listVisitFlags, suggestCustomerPosition } from "@domain";
+import { buildCustomer, buildOpenVisit, buildProfile } from "../support/records";
 
 const rep = buildProfile();
 const unlocatedCustomer = buildCustomer(rep);

@@ -1,12 +1,5 @@
 import { mapValues } from "es-toolkit";
 import {
-  buildCustomer,
-  buildLine,
-  buildProduct,
-  buildProfile,
-  buildSubmittedOrder,
-} from "../support/records";
-import {
   canBulkApprove,
   findLastActivityTime,
   getBookedAmount,
@@ -23,6 +16,13 @@ import {
   sumTotals,
   targetFormSchema,
 } from "@domain";
+import {
+  buildCustomer,
+  buildLine,
+  buildProduct,
+  buildProfile,
+  buildSubmittedOrder,
+} from "../support/records";
 
 /** The approved amount of each day. The rules under test read only `rep_id` and `days`. */
 function buildFigures(amountsByDay: Record<string, number>, repId = "ana") {

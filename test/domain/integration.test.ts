@@ -1,5 +1,5 @@
-import { buildApprovedOrder, SYNC_FIELDS } from "../support/approved-orders";
 import { getRetryTime, getSyncOutcome, getSyncPhase, MINUTE_MS } from "@domain";
+import { buildApprovedOrder, SYNC_FIELDS } from "../support/approved-orders";
 
 test("a sweep that starts a moment late does not move the retry to a later minute", () => {
   expect(getRetryTime(2, MINUTE_MS + 300)).toBe(6 * MINUTE_MS);

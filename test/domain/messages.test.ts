@@ -1,4 +1,3 @@
-import { buildMessage, buildProfile } from "../support/records";
 import {
   buildMessageTimeline,
   buildUnreadQuery,
@@ -12,6 +11,7 @@ import {
   messageBodySchema,
   removeSentText,
 } from "@domain";
+import { buildMessage, buildProfile } from "../support/records";
 
 const rep = buildProfile();
 const colleague = buildProfile();

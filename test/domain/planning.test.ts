@@ -1,11 +1,4 @@
 import {
-  buildCompletedVisit,
-  buildCustomer,
-  buildOpenVisit,
-  buildProfile,
-  buildVisit,
-} from "../support/records";
-import {
   createPlanFormSchema,
   listQuietCustomers,
   listRound,
@@ -16,6 +9,13 @@ import {
   type ScheduledPlan,
   type Visit,
 } from "@domain";
+import {
+  buildCompletedVisit,
+  buildCustomer,
+  buildOpenVisit,
+  buildProfile,
+  buildVisit,
+} from "../support/records";
 
 const TODAY = "2027-01-13";
 const WEEK_AGO = "2027-01-06";

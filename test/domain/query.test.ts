@@ -1,5 +1,5 @@
-import { buildCustomer, buildProfile, buildTask } from "../support/records";
 import { matchesQuery, mergeRecords } from "@domain";
+import { buildCustomer, buildProfile, buildTask } from "../support/records";
 
 const rep = buildProfile();
 

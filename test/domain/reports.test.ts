@@ -1,13 +1,4 @@
 import Papa from "papaparse";
-import { buildCustomerEvents } from "../../functions/src/activity/events";
-import {
-  buildCompletedVisit,
-  buildCustomer,
-  buildLine,
-  buildProduct,
-  buildProfile,
-  buildSubmittedOrder,
-} from "../support/records";
 import {
   ACTIVITY_CSV_TABLE,
   buildCsvRows,
@@ -24,6 +15,15 @@ import {
   toCsv,
   VISIT_CSV_TABLE,
 } from "@domain";
+import { buildCustomerEvents } from "../../functions/src/activity/events";
+import {
+  buildCompletedVisit,
+  buildCustomer,
+  buildLine,
+  buildProduct,
+  buildProfile,
+  buildSubmittedOrder,
+} from "../support/records";
 
 const JANUARY = { from: "2027-01-01", to: "2027-01-31" };
 

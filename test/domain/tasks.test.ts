@@ -1,4 +1,3 @@
-import { buildProfile, buildTask } from "../support/records";
 import {
   buildTaskFormValues,
   buildTaskListQuery,
@@ -15,6 +14,7 @@ import {
   taskFormSchema,
   UNFINISHED_TASK_STATUSES,
 } from "@domain";
+import { buildProfile, buildTask } from "../support/records";
 
 const MADRID = "Europe/Madrid";
 const rep = buildProfile();

@@ -1,6 +1,3 @@
-import { buildCreateChange, buildDeleteChange, buildNextChange, buildUpdateChange } from "../support/changes";
-import { MemoryStore } from "../support/memory-store";
-import { buildCustomer, buildProfile, buildVisit } from "../support/records";
 import {
   buildHandoverFields,
   correctChangeTimes,
@@ -9,6 +6,9 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from "@domain";
+import { buildCreateChange, buildDeleteChange, buildNextChange, buildUpdateChange } from "../support/changes";
+import { MemoryStore } from "../support/memory-store";
+import { buildCustomer, buildProfile, buildVisit } from "../support/records";
 
 const TODAY = "2027-01-07";
 const TOMORROW = "2027-01-08";

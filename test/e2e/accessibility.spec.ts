@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { AxeBuilder } from "@axe-core/playwright";
+import { ROLES } from "@domain";
 import { getDemoOptions } from "../../dev/demo";
 import { generateCompany } from "../../dev/demo/generate-company";
 import { storeCompany } from "../../dev/demo/store-company";
 import { runWithoutTriggers } from "../emulator/triggers";
 import { expect, signIn, test } from "./support";
 import { followLink, listScreens, SIGNED_OUT_PATHS } from "./support/screens";
-import { ROLES } from "@domain";
 
 const SMALLEST_VIEWPORT = { width: 360, height: 740 };
 

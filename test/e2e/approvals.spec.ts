@@ -1,6 +1,6 @@
+import { DAY_MS } from "@domain";
 import { buildCustomer, buildLine, buildProduct, buildSubmittedOrder } from "../support/records";
 import { confirmDialog, expect, pressButton, signIn, test } from "./support";
-import { DAY_MS } from "@domain";
 
 function buildOrderFor(rep, customerName, fields = {}) {
   return buildSubmittedOrder(rep, buildCustomer(rep, { name: customerName }), fields);

@@ -1,6 +1,6 @@
+import { DAY_MS } from "@domain";
 import { buildCustomer, buildDeletionRequest, buildSubmittedOrder } from "../support/records";
 import { confirmDialog, expect, pressButton, restartApp, signIn, test } from "./support";
-import { DAY_MS } from "@domain";
 
 let rep;
 let adminPage;

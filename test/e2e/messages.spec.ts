@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { range } from "es-toolkit";
+import { MINUTE_MS } from "@domain";
 import { buildMessage, buildProfile } from "../support/records";
 import {
   allowConsoleErrors,
@@ -12,7 +13,6 @@ import {
   signIn,
   test,
 } from "./support";
-import { MINUTE_MS } from "@domain";
 
 const COMMIT_URL = /documents:commit/;
 const LISTEN_URL = /Listen\/channel/;

@@ -1,4 +1,5 @@
 import { sortBy } from "es-toolkit";
+import { DAY_MS } from "@domain";
 import { buildUpdateChange } from "../support/changes";
 import { buildCustomer, buildProduct } from "../support/records";
 import {
@@ -25,7 +26,6 @@ import {
   signIn,
   test,
 } from "./support";
-import { DAY_MS } from "@domain";
 
 const product = buildProduct();
 let rep, manager, alder, birch, cedar, page;

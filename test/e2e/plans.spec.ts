@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { sortBy } from "es-toolkit";
+import { addDays, DAY_MS, getWeekRange } from "@domain";
 import { getToday } from "../support/dates";
 import { buildCustomer, buildVisit } from "../support/records";
 import type { TestServer } from "../support/test-server";
@@ -15,7 +16,6 @@ import {
   signIn,
   test,
 } from "./support";
-import { addDays, DAY_MS, getWeekRange } from "@domain";
 
 async function createRepWithShops(server: TestServer) {
   const rep = await server.createUser({ full_name: "Rita Rep" });

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS } from "@domain";
 import { getToday } from "../support/dates";
 import { buildCustomer, buildTask } from "../support/records";
 import {
@@ -13,7 +14,6 @@ import {
   signIn,
   test,
 } from "./support";
-import { addDays, DAY_MS, HOUR_MS, MINUTE_MS } from "@domain";
 
 const TITLE = "Collect the price list";
 

@@ -1,9 +1,9 @@
+import { addDays } from "@domain";
 import { getToday } from "../support/dates";
 import { buildVisit } from "../support/records";
 import { openCustomer } from "./steps/sales";
 import { createRepWithCustomers, endVisit, startVisit } from "./steps/visits";
 import { expect, pressButton, signIn, test } from "./support";
-import { addDays } from "@domain";
 
 test("Home starts today's plan, and the ended visit leads to the next shop", async ({
   server,

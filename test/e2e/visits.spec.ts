@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { getVisitDuration, MINUTE_MS, SECOND_MS } from "@domain";
 import { buildCompletedVisit, buildVisit } from "../support/records";
 import { openCustomer, waitForWorkingSet } from "./steps/sales";
 import { createRepWithCustomers, endVisit, startVisit } from "./steps/visits";
@@ -13,7 +14,6 @@ import {
   signIn,
   test,
 } from "./support";
-import { getVisitDuration, MINUTE_MS, SECOND_MS } from "@domain";
 
 const geolocation = { latitude: 52.371, longitude: 4.9, accuracy: 8 };
 

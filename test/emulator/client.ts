@@ -1,6 +1,7 @@
 import { connectAuthEmulator, type Persistence } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
 import { connectFunctionsEmulator } from "firebase/functions";
+import { connectFirebase, type FirebaseConnection } from "@/api/connection";
 import {
   API_KEY,
   FUNCTIONS_REGION,
@@ -9,7 +10,6 @@ import {
   PROJECT_ID,
   type EmulatorPorts,
 } from "./suite";
-import { connectFirebase, type FirebaseConnection } from "@/api/connection";
 
 export type ClientPorts = Pick<EmulatorPorts, "auth" | "firestore" | "functions">;
 

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { CALLABLES } from "@domain";
 import { testCallableAccess, tryCall } from "../support/callable-table";
 import { ALL_STAFF, insertCallers, OWNER_AND_SUPERVISORS } from "../support/callers";
 import { buildCreateChange, buildDeleteChange, buildUpdateChange } from "../support/changes";
@@ -12,7 +13,6 @@ import {
   buildTask,
   buildVisit,
 } from "../support/records";
-import { CALLABLES } from "@domain";
 
 const server = setUpTestServer();
 

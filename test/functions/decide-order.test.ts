@@ -1,9 +1,9 @@
+import { DAY_MS } from "@domain";
 import { buildLastOrder } from "../../functions/src/customers/last-order";
 import { orderHandlers } from "../../functions/src/orders/handlers";
 import { buildCallContext } from "../support/callable-table";
 import { setUpTestServer } from "../support/jest-server";
 import { buildCustomer, buildProfile, buildSubmittedOrder } from "../support/records";
-import { DAY_MS } from "@domain";
 
 const server = setUpTestServer();
 const NOW = Date.now();

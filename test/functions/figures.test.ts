@@ -1,5 +1,14 @@
 import { range } from "es-toolkit";
 import fc from "fast-check";
+import {
+  countTotals,
+  getFiguresId,
+  getMonthKey,
+  getMonthRange,
+  getOwnership,
+  MINUTE_MS,
+  sumFigures,
+} from "@domain";
 import { rebuildMonthFigures } from "../../functions/src/figures/rebuild-month";
 import { updateFigures } from "../../functions/src/figures/update-figures";
 import { setUpServerWithoutTriggers } from "../support/jest-server";
@@ -14,15 +23,6 @@ import {
   buildTask,
   buildVisit,
 } from "../support/records";
-import {
-  countTotals,
-  getFiguresId,
-  getMonthKey,
-  getMonthRange,
-  getOwnership,
-  MINUTE_MS,
-  sumFigures,
-} from "@domain";
 
 const server = setUpServerWithoutTriggers();
 

@@ -1,7 +1,7 @@
+import { getSearchKey } from "@domain";
 import { importFile, previewFile } from "../support/imports";
 import { setUpTestServer } from "../support/jest-server";
 import { buildCustomer, buildVisit } from "../support/records";
-import { getSearchKey } from "@domain";
 
 const server = setUpTestServer();
 const NEW_CUSTOMER_CSV = "Code,Name,Phone\nC1,Corner Shop,020 555 0142";

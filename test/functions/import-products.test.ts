@@ -1,9 +1,9 @@
 import { countBy, range } from "es-toolkit";
+import { MAX_IMPORT_CHUNK_SIZE, readImport } from "@domain";
 import { testCallableAccess } from "../support/callable-table";
 import { importFile, previewFile } from "../support/imports";
 import { setUpTestServer } from "../support/jest-server";
 import { buildProduct } from "../support/records";
-import { MAX_IMPORT_CHUNK_SIZE, readImport } from "@domain";
 
 const server = setUpTestServer();
 const kind = "products";

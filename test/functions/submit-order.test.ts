@@ -1,10 +1,10 @@
 import { range } from "es-toolkit";
+import { COMPANY_ID } from "@domain";
 import { getCounterReference } from "../../functions/src/orders/counter";
 import { submitOrder } from "../../functions/src/orders/submit-order";
 import { buildCallContext } from "../support/callable-table";
 import { setUpTestServer } from "../support/jest-server";
 import { buildCustomer, buildLine, buildOrder, buildProduct, buildProfile } from "../support/records";
-import { COMPANY_ID } from "@domain";
 
 const server = setUpTestServer();
 const NOW = Date.parse("2027-01-15T10:00Z");

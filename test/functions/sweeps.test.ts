@@ -1,4 +1,5 @@
 import { range } from "es-toolkit";
+import { COMPANY_ID, DAY_MS, HOUR_MS } from "@domain";
 import { sessionHandlers } from "../../functions/src/session/handlers";
 import { closeStaleVisits, markMissedVisits } from "../../functions/src/visits/sweeps";
 import { buildCallContext } from "../support/callable-table";
@@ -11,7 +12,6 @@ import {
   buildProfile,
   buildVisit,
 } from "../support/records";
-import { COMPANY_ID, DAY_MS, HOUR_MS } from "@domain";
 
 const server = setUpServerWithoutTriggers();
 

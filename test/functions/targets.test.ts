@@ -1,7 +1,7 @@
+import { LIMITS } from "@domain";
 import { testCallableAccess } from "../support/callable-table";
 import { setUpTestServer } from "../support/jest-server";
 import { buildProfile } from "../support/records";
-import { LIMITS } from "@domain";
 
 const server = setUpTestServer();
 const MONTH = "2027-01";

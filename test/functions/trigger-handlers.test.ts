@@ -1,3 +1,4 @@
+import { DAY_MS } from "@domain";
 import { recordCustomerAdded, syncEvents } from "../../functions/src/activity/record-events";
 import { updateLastVisit } from "../../functions/src/customers/last-visit";
 import { setUpServerWithoutTriggers } from "../support/jest-server";
@@ -9,7 +10,6 @@ import {
   buildProfile,
   buildVisit,
 } from "../support/records";
-import { DAY_MS } from "@domain";
 
 const server = setUpServerWithoutTriggers();
 

@@ -1,8 +1,8 @@
+import { MINUTE_MS, sumTotals } from "@domain";
 import { buildCreateChange, buildDeleteChange, buildUpdateChange } from "../support/changes";
 import { setUpTestServer } from "../support/jest-server";
 import { buildCustomer, buildSubmittedOrder, buildTask } from "../support/records";
 import { waitUntil } from "../support/wait-until";
-import { MINUTE_MS, sumTotals } from "@domain";
 
 const server = setUpTestServer();
 

@@ -1,8 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
-import { File, fileContents, Paths } from "./support/file-system-mock";
 import { files } from "@/services/files";
+import { File, fileContents, Paths } from "./support/file-system-mock";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));

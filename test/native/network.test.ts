@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
-import { CELLULAR, emitPinFailure, NO_CONNECTION, setConnection, WIFI } from "./support/network-mock";
 import { PIN_FAILURE_EXPIRY_MS, startNetworkMonitor } from "@/services/network";
+import { CELLULAR, emitPinFailure, NO_CONNECTION, setConnection, WIFI } from "./support/network-mock";
 
 async function startMonitor() {
   const monitor = startNetworkMonitor();

@@ -2,13 +2,13 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { getApps } from "firebase/app";
 import { getAuth } from "firebase/auth";
+import { startApp } from "@/startup/start-app";
 import pinnedKeys from "../../pinned-keys.json";
 import { buildProfile } from "../support/records";
 import { File, resetFileSystem } from "./support/file-system-mock";
 import { emitPinFailure, NO_CONNECTION, pinningModule, setConnection } from "./support/network-mock";
 import { renderApp, SETTINGS, setUpPhoneApp, storeSession } from "./support/phone-app";
 import { keychain } from "./support/secure-store-mock";
-import { startApp } from "@/startup/start-app";
 
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 

@@ -1,7 +1,7 @@
-import { resetFileSystem } from "./support/file-system-mock";
-import { getItemAsync, keychain, setItemAsync } from "./support/secure-store-mock";
 import { getInstallationId } from "@/services/ids";
 import { createSecureStorage } from "@/services/secure-storage";
+import { resetFileSystem } from "./support/file-system-mock";
+import { getItemAsync, keychain, setItemAsync } from "./support/secure-store-mock";
 
 const FIREBASE_KEY = "firebase:authUser:api_key-1:[DEFAULT]";
 const LONG_VALUE = "token.".repeat(1000);

@@ -1,5 +1,6 @@
 import { cp, mkdir, readFile, symlink } from "node:fs/promises";
 import path from "node:path";
+import { DISPATCH_FUNCTION_NAME } from "@domain";
 import {
   copyProject,
   createTemporaryDirectory,
@@ -8,7 +9,6 @@ import {
   removeDirectory,
   runCommand,
 } from "./support";
-import { DISPATCH_FUNCTION_NAME } from "@domain";
 
 let deployDirectory;
 let bundle;

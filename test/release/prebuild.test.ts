@@ -1,8 +1,8 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { AndroidConfig } from "expo/config-plugins";
-import { copyProject, RELEASE_SETTINGS, removeDirectory, runCommand } from "./support";
 import { STORAGE_CAPACITY_MB } from "@/constants/storage";
+import { copyProject, RELEASE_SETTINGS, removeDirectory, runCommand } from "./support";
 
 const PREBUILD_TIMEOUT_MS = 300_000;
 

@@ -2,9 +2,9 @@ import { createHash, X509Certificate } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { rootCertificates } from "node:tls";
+import { parseSettings } from "@/startup/settings";
 import pinnedKeys from "../../pinned-keys.json";
 import { copyProject, RELEASE_SETTINGS, removeDirectory, runCommand } from "./support";
-import { parseSettings } from "@/startup/settings";
 
 let directory;
 

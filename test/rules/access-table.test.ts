@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { COMPANY_CHANNEL, getScopeFilters, OWNER_FIELDS } from "@domain";
 import {
   ALL_STAFF,
   collectOutcomes,
@@ -18,7 +19,6 @@ import {
   buildVisit,
 } from "../support/records";
 import { setUpRulesClients } from "../support/rules-client";
-import { COMPANY_CHANNEL, getScopeFilters, OWNER_FIELDS } from "@domain";
 
 const server = setUpTestServer();
 const connectAs = setUpRulesClients(server);

@@ -1,4 +1,5 @@
 import { range } from "es-toolkit";
+import { EMPTY_VISIT_LOG, HOUR_MS, LIMITS, MINUTE_MS, ROLES } from "@domain";
 import { closeStaleVisits } from "../../functions/src/visits/sweeps";
 import { buildCreateChange, buildDeleteChange, buildUpdateChange } from "../support/changes";
 import { setUpTestServer } from "../support/jest-server";
@@ -12,7 +13,6 @@ import {
   buildVisit,
 } from "../support/records";
 import { setUpRulesClients } from "../support/rules-client";
-import { EMPTY_VISIT_LOG, HOUR_MS, LIMITS, MINUTE_MS, ROLES } from "@domain";
 
 const server = setUpTestServer();
 const connectAs = setUpRulesClients(server);

@@ -1,3 +1,15 @@
+import {
+  DAY_MS,
+  getDayKey,
+  HOUR_MS,
+  LIMITS,
+  LOCALES,
+  MINUTE_MS,
+  ORDER_STATUSES,
+  OWNER_FIELDS,
+  TASK_MOVES,
+  TASK_STATUSES,
+} from "@domain";
 import { setUpTestServer } from "../support/jest-server";
 import {
   buildCompletedVisit,
@@ -11,18 +23,6 @@ import {
 } from "../support/records";
 import { setUpRulesClients } from "../support/rules-client";
 import { INVALID_FIELDS, INVALID_METADATA } from "./invalid-fields";
-import {
-  DAY_MS,
-  getDayKey,
-  HOUR_MS,
-  LIMITS,
-  LOCALES,
-  MINUTE_MS,
-  ORDER_STATUSES,
-  OWNER_FIELDS,
-  TASK_MOVES,
-  TASK_STATUSES,
-} from "@domain";
 
 const server = setUpTestServer();
 const connectAs = setUpRulesClients(server);

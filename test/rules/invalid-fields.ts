@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
-import { buildLine, buildProduct } from "../support/records";
 import { HOUR_MS, LIMITS, ORDER_STATUSES } from "@domain";
+import { buildLine, buildProduct } from "../support/records";
 
 const LONG_NAME = "x".repeat(LIMITS.nameLength + 1);
 const LONG_NOTES = "x".repeat(LIMITS.notesLength + 1);

@@ -1,5 +1,5 @@
-import { buildCustomer, buildProfile, buildSubmittedOrder } from "./records";
 import type { Order } from "@domain";
+import { buildCustomer, buildProfile, buildSubmittedOrder } from "./records";
 
 /** The fields of an approved order in each phase that has no attempt scheduled. */
 export const SYNC_FIELDS = {

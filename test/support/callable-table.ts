@@ -1,9 +1,9 @@
 import { pick } from "es-toolkit";
+import type { CallableName, Instant, Profile } from "@domain";
 import { dispatchRequest } from "../../functions/src/dispatch";
 import type { CallContext, ServerDependencies } from "../../functions/src/lib/context";
 import { collectOutcomes, insertCallers, listAllowedCallers, type CallerName, type Callers } from "./callers";
 import type { TestServer } from "./test-server";
-import type { CallableName, Instant, Profile } from "@domain";
 
 const DENIAL_REASONS = [
   "unauthenticated",

@@ -1,7 +1,7 @@
 import { mapValues, zipObject } from "es-toolkit";
+import type { Profile } from "@domain";
 import { buildProfile } from "./records";
 import type { TestServer } from "./test-server";
-import type { Profile } from "@domain";
 
 /** The columns of the access tables, named by their relation to a record that `owner` owns. */
 const CALLER_PROFILES = {

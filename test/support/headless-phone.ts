@@ -2,14 +2,14 @@ import { randomUUID } from "node:crypto";
 import { noop } from "es-toolkit";
 import { deleteApp } from "firebase/app";
 import { inMemoryPersistence } from "firebase/auth";
-import { connectClient, type ClientPorts } from "../emulator/client";
-import { AndroidStorage, ManualNetworkMonitor } from "./device";
-import { waitUntil } from "./wait-until";
 import { createBackend, type Backend } from "@/api/backend";
 import type { FirebaseConnection } from "@/api/connection";
 import { WORKING_SET_PART_NAMES } from "@/offline/working-set-parts";
 import { Session } from "@/session/session";
 import { COMPANY_ID } from "@domain";
+import { connectClient, type ClientPorts } from "../emulator/client";
+import { AndroidStorage, ManualNetworkMonitor } from "./device";
+import { waitUntil } from "./wait-until";
 
 /** The app's session and data layer without screens. To inject faults, replace methods of `backend`. */
 export class HeadlessPhone {

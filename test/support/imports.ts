@@ -1,5 +1,5 @@
-import type { TestServer, TestUser } from "./test-server";
 import { previewImport, readImport, runImport, type ImportDefaults, type ImportKind } from "@domain";
+import type { TestServer, TestUser } from "./test-server";
 
 /** Previews the CSV `text` as `admin`. `run` then writes what that preview found. */
 export async function previewFile(

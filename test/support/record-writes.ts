@@ -1,7 +1,7 @@
+import type { Collection, Records } from "@domain";
 import { decodeWrite, type RecordWrite } from "../../functions/src/lib/record-write";
 import { getReference } from "../../functions/src/lib/records";
 import type { TestServer } from "./test-server";
-import type { Collection, Records } from "@domain";
 
 /** Stores `record`, or deletes the document when it is null, and returns what a trigger would receive. */
 export async function captureWrite<C extends Collection>(

@@ -1,12 +1,12 @@
 import { get } from "es-toolkit/compat";
 import { FieldPath } from "firebase-admin/firestore";
 import Papa from "papaparse";
-import { buildQuery, getCompany } from "../../functions/src/lib/records";
-import type { TestServer } from "./test-server";
 import type { ExportOptions } from "@/hooks/reports/export-csv";
 import type { RecordReader } from "@/hooks/reports/fetch-pages";
 import { en } from "@/locales/en";
 import { decodeRecord, type Profile, type ReportFilter } from "@domain";
+import { buildQuery, getCompany } from "../../functions/src/lib/records";
+import type { TestServer } from "./test-server";
 
 const COLUMN_KEY_PREFIX = "reports.columns.";
 

@@ -16,8 +16,6 @@ import {
   writeBatch,
   type Firestore,
 } from "firebase/firestore/lite";
-import { LOOPBACK_HOST, PROJECT_ID } from "../emulator/suite";
-import type { TestServer } from "./test-server";
 import {
   commitChange,
   decodeRecord,
@@ -30,6 +28,8 @@ import {
   type Records,
   type RecordTransaction,
 } from "@domain";
+import { LOOPBACK_HOST, PROJECT_ID } from "../emulator/suite";
+import type { TestServer } from "./test-server";
 
 type AccessResult = "allowed" | "denied";
 

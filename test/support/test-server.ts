@@ -2,10 +2,6 @@ import { randomUUID } from "node:crypto";
 import { chunk } from "es-toolkit";
 import type { Auth } from "firebase-admin/auth";
 import { getFirestore, type Firestore } from "firebase-admin/firestore";
-import { buildDocument, getRecord, getReference, queryRecords } from "../../functions/src/lib/records";
-import { clearEmulators, connectAdmin } from "../emulator/admin";
-import { API_KEY, getFunctionUrl, getLoopbackUrl, type EmulatorPorts } from "../emulator/suite";
-import { buildProfile } from "./records";
 import {
   COMPANY_ID,
   DISPATCH_FUNCTION_NAME,
@@ -19,6 +15,10 @@ import {
   type Profile,
   type Records,
 } from "@domain";
+import { buildDocument, getRecord, getReference, queryRecords } from "../../functions/src/lib/records";
+import { clearEmulators, connectAdmin } from "../emulator/admin";
+import { API_KEY, getFunctionUrl, getLoopbackUrl, type EmulatorPorts } from "../emulator/suite";
+import { buildProfile } from "./records";
 
 const BATCH_SIZE = 500;
 

@@ -1,7 +1,5 @@
 import { isEqual, mapValues } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
-import { updateRecords, type BulkUpdate } from "../lib/bulk-update";
-import { updateAccount, type AccountStores } from "./profiles";
 import {
   createRedactor,
   type Collection,
@@ -10,6 +8,8 @@ import {
   type Profile,
   type Records,
 } from "@domain";
+import { updateRecords, type BulkUpdate } from "../lib/bulk-update";
+import { updateAccount, type AccountStores } from "./profiles";
 
 type TextFields<C extends Collection> = Omit<BulkUpdate<C>, "buildFields">;
 

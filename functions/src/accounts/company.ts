@@ -1,8 +1,8 @@
 import { union } from "es-toolkit";
+import { COMPANY_ID, RefusalError, SUBMITTED_ORDER_QUERY, type Locale } from "@domain";
 import type { CallableHandler } from "../lib/context";
 import { getCompany, queryRecords } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
-import { COMPANY_ID, RefusalError, SUBMITTED_ORDER_QUERY, type Locale } from "@domain";
 
 /** Includes the zone's name, because some ids hold a city's former name: "Asia/Calcutta · India Standard Time". */
 function formatTimeZone(timeZone: string, locale: Locale): string {

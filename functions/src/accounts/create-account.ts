@@ -1,9 +1,9 @@
+import type { Instant, NewUser, Profile } from "@domain";
 import { queryRecords } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { reserveAuthUser } from "./auth-user";
 import { syncAuthUser, type AccountStores } from "./profiles";
 import { assertTeamExists, syncTeamManagers } from "./teams";
-import type { Instant, NewUser, Profile } from "@domain";
 
 async function createProfile(
   { database, auth }: AccountStores,

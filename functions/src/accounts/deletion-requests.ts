@@ -1,8 +1,8 @@
+import { buildOpenDeletionRequest, RefusalError } from "@domain";
 import type { CallableHandler } from "../lib/context";
 import { getRecord, updateRecord } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { anonymizeUser } from "./anonymize";
-import { buildOpenDeletionRequest, RefusalError } from "@domain";
 
 export const recordDeletionRequest: CallableHandler<"recordDeletionRequest"> = (
   { user_id },

@@ -1,8 +1,8 @@
+import { COMPANY_ID, type CompanyFields, type NewUser } from "@domain";
 import { updateRecord } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { createAccount } from "./create-account";
 import { ADMINS_QUERY, type AccountStores } from "./profiles";
-import { COMPANY_ID, type CompanyFields, type NewUser } from "@domain";
 
 /**
  * Creates the company and its first admin, and returns the admin's password link. Throws once an admin

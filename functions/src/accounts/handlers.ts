@@ -1,3 +1,4 @@
+import type { accountCallables } from "@domain";
 import type { CallableHandlers } from "../lib/context";
 import { getCompanyOptions, updateCompany } from "./company";
 import { completeDeletionRequest, recordDeletionRequest, refuseDeletionRequest } from "./deletion-requests";
@@ -5,7 +6,6 @@ import { handOverCustomers } from "./handover";
 import { inviteUser, resendInvitation, sendUnsentInvitations } from "./invitations";
 import { deleteTeam, saveTeam } from "./teams";
 import { setUserActive, updateUser } from "./users";
-import type { accountCallables } from "@domain";
 
 export const accountHandlers: CallableHandlers<typeof accountCallables> = {
   inviteUser,

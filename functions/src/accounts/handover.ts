@@ -1,8 +1,3 @@
-import type { CallableHandler, CallContext } from "../lib/context";
-import { updateRecords } from "../lib/bulk-update";
-import { updateRecord } from "../lib/records";
-import { requireProfile } from "./profiles";
-import { syncWorkTeam } from "./team-change";
 import {
   buildHandoverFields,
   canSupervise,
@@ -15,6 +10,11 @@ import {
   type Profile,
   type Records,
 } from "@domain";
+import { updateRecords } from "../lib/bulk-update";
+import type { CallableHandler, CallContext } from "../lib/context";
+import { updateRecord } from "../lib/records";
+import { requireProfile } from "./profiles";
+import { syncWorkTeam } from "./team-change";
 
 interface Handover {
   owner: Profile;

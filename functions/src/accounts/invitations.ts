@@ -1,11 +1,11 @@
 import { chunk } from "es-toolkit";
 import * as logger from "firebase-functions/logger";
+import { isInvited, newUserSchema, RefusalError, type InvitationCounts, type Profile } from "@domain";
 import type { CallableHandler, ServerDependencies } from "../lib/context";
 import { queryRecords } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { createAccount } from "./create-account";
 import { requireProfile, syncAuthUser } from "./profiles";
-import { isInvited, newUserSchema, RefusalError, type InvitationCounts, type Profile } from "@domain";
 
 const CONCURRENT_EMAIL_COUNT = 10;
 

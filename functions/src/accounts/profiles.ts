@@ -1,11 +1,11 @@
 import { isEqual } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
+import { isActiveAdmin, isLastAdmin, RefusalError, type Profile, type RecordQuery } from "@domain";
 import type { ServerDependencies } from "../lib/context";
 import { getRecord } from "../lib/records";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
 import { writeAuthUser } from "./auth-user";
 import { assertTeamExists, syncTeamManagers } from "./teams";
-import { isActiveAdmin, isLastAdmin, RefusalError, type Profile, type RecordQuery } from "@domain";
 
 export type AccountStores = Pick<ServerDependencies, "database" | "auth">;
 

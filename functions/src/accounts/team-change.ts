@@ -1,8 +1,8 @@
+import { getDayKey, getMonthKey, getOpenWorkQuery, type Profile } from "@domain";
 import { updateRecords } from "../lib/bulk-update";
 import type { CallContext } from "../lib/context";
 import { getCompany } from "../lib/records";
 import { propagateProfile } from "./profiles";
-import { getDayKey, getMonthKey, getOpenWorkQuery, type Profile } from "@domain";
 
 type TeamField = Pick<Profile, "team_id">;
 

@@ -1,9 +1,9 @@
 import { compact, uniq } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
+import { foldText, OWNER_FIELDS, RefusalError, type OwnedCollection, type Profile } from "@domain";
 import type { CallableHandler } from "../lib/context";
 import { queryRecords, updateRecord } from "../lib/records";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
-import { foldText, OWNER_FIELDS, RefusalError, type OwnedCollection, type Profile } from "@domain";
 
 const TEAM_COLLECTIONS = ["profiles", ...(Object.keys(OWNER_FIELDS) as OwnedCollection[])] as const;
 

@@ -1,10 +1,10 @@
 import { differenceBy, isEqual } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
+import type { ActivityEvent, Customer, Records } from "@domain";
 import type { RecordWrite } from "../lib/record-write";
 import { buildDocument, getReference } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
 import { buildCustomerEvents, buildTaskEvents, buildVisitEvents } from "./events";
-import type { ActivityEvent, Customer, Records } from "@domain";
 
 type SyncedCollection = "tasks" | "visits";
 

@@ -1,7 +1,7 @@
+import { foldText, getPrimaryKey, RefusalError } from "@domain";
 import type { CallableHandler } from "../lib/context";
 import { writeKeyHolder } from "../lib/record-keys";
 import { runTransaction } from "../lib/transaction";
-import { foldText, getPrimaryKey, RefusalError } from "@domain";
 
 /** An archived product keeps its SKU, so that restoring it cannot make a duplicate. */
 export const saveProduct: CallableHandler<"saveProduct"> = ({ product_id, ...fields }, { database }) =>

@@ -1,7 +1,7 @@
+import { deleteWithTombstone } from "@domain";
 import { requireAccess } from "../lib/access";
 import type { CallableHandler } from "../lib/context";
 import { runTransaction } from "../lib/transaction";
-import { deleteWithTombstone } from "@domain";
 
 /** Soft-deletes a customer that has orders, and deletes any other outright. Planned visits go with it. */
 export const deleteCustomer: CallableHandler<"deleteCustomer"> = (

@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit";
+import { canAccess, getPhoneKey, RefusalError } from "@domain";
 import type { CallableHandler } from "../lib/context";
 import { getRecord, queryRecords } from "../lib/records";
-import { canAccess, getPhoneKey, RefusalError } from "@domain";
 
 export const findPhoneOwners: CallableHandler<"findPhoneOwners"> = async (
   { phone, owner_id, customer_id },

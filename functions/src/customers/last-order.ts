@@ -1,6 +1,6 @@
 import { pick } from "es-toolkit";
-import type { ServerTransaction } from "../lib/transaction";
 import { BOOKED_ORDER_STATUSES, type LastOrder, type Order } from "@domain";
+import type { ServerTransaction } from "../lib/transaction";
 
 /** Null for a draft. */
 export function buildLastOrder({ id, submitted_at, lines }: Order): LastOrder | null {

@@ -1,8 +1,8 @@
+import { foldText, getPrimaryKey, RefusalError } from "@domain";
 import { requireAccess } from "../lib/access";
 import type { CallableHandler } from "../lib/context";
 import { writeKeyHolder } from "../lib/record-keys";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
-import { foldText, getPrimaryKey, RefusalError } from "@domain";
 
 /** A soft-deleted customer keeps its code for its orders, but does not reserve it. */
 async function assertCodeAvailable(

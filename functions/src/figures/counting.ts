@@ -1,6 +1,5 @@
 import { isNotNil, maxBy, pickBy } from "es-toolkit";
 import type { Query, Timestamp } from "firebase-admin/firestore";
-import { decodeQuerySnapshot } from "../lib/records";
 import {
   countTotals,
   getFiguresId,
@@ -13,6 +12,7 @@ import {
   type Instant,
   type Records,
 } from "@domain";
+import { decodeQuerySnapshot } from "../lib/records";
 
 export type CountedCollection = keyof CountedRecords;
 

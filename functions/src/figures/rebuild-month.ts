@@ -1,5 +1,13 @@
 import { chunk } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
+import {
+  decodeRecord,
+  getMonthRange,
+  type CountedRecords,
+  type Figures,
+  type MonthKey,
+  type Records,
+} from "@domain";
 import { retryOnConflict } from "../lib/optimistic";
 import { buildDocument, getReference } from "../lib/records";
 import {
@@ -11,14 +19,6 @@ import {
   type CountedSnapshot,
   type RepDay,
 } from "./counting";
-import {
-  decodeRecord,
-  getMonthRange,
-  type CountedRecords,
-  type Figures,
-  type MonthKey,
-  type Records,
-} from "@domain";
 
 const BATCH_SIZE = 100;
 

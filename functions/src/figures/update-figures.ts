@@ -1,5 +1,6 @@
 import { compact, isEqual, uniqWith } from "es-toolkit";
 import type { Firestore, Timestamp } from "firebase-admin/firestore";
+import { OWNER_FIELDS, type DayFigures, type Records } from "@domain";
 import { retryOnConflict, writeIfUnchanged } from "../lib/optimistic";
 import type { RecordWrite } from "../lib/record-write";
 import { buildDocument, buildUpdate, decodeSnapshot, getReference } from "../lib/records";
@@ -13,7 +14,6 @@ import {
   type CountedCollection,
   type RepDay,
 } from "./counting";
-import { OWNER_FIELDS, type DayFigures, type Records } from "@domain";
 
 async function countDay(database: Firestore, { repId, teamId, day }: RepDay): Promise<DayFigures> {
   const { records, readTime } = await queryCountedRecords((collection) =>

@@ -1,11 +1,11 @@
 import { chunk, compact, union } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
+import { getPrimaryKey, type ImportRow, type Records } from "@domain";
 import { MAX_RECORDS_PER_COMMIT } from "../lib/bulk-update";
 import { readKeyHolderIds, writeKeyHolder } from "../lib/record-keys";
 import { decodeSnapshot, getReference } from "../lib/records";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
 import { planRows, type ImportPolicy, type RowPlan } from "./plan";
-import { getPrimaryKey, type ImportRow, type Records } from "@domain";
 
 type ImportedCollection = "products" | "customers";
 

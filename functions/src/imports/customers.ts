@@ -1,13 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { pick } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
-import { handOverCustomers } from "../accounts/handover";
-import type { CallContext } from "../lib/context";
-import { queryRecords } from "../lib/records";
-import { commitRows, type CommitPolicy } from "./commit-rows";
-import { createOwnerResolver } from "./owners";
-import { planRows, requireValue, type Importer, type RowPlan } from "./plan";
-import { queryByValues } from "./query-by-values";
 import {
   customerFieldsSchema,
   foldText,
@@ -20,6 +13,13 @@ import {
   type Instant,
   type RecordQuery,
 } from "@domain";
+import { handOverCustomers } from "../accounts/handover";
+import type { CallContext } from "../lib/context";
+import { queryRecords } from "../lib/records";
+import { commitRows, type CommitPolicy } from "./commit-rows";
+import { createOwnerResolver } from "./owners";
+import { planRows, requireValue, type Importer, type RowPlan } from "./plan";
+import { queryByValues } from "./query-by-values";
 
 const ALL_CUSTOMERS: RecordQuery<"customers"> = { collection: "customers", filters: [] };
 const CUSTOMERS_WITHOUT_CODE: RecordQuery<"customers"> = {

@@ -1,9 +1,9 @@
+import type { importCallables, ImportDefaults, ImportKind } from "@domain";
 import type { CallableHandlers, CallContext } from "../lib/context";
 import { createCustomerImporter } from "./customers";
 import type { Importer } from "./plan";
 import { createProductImporter } from "./products";
 import { createUserImporter } from "./users";
-import type { importCallables, ImportDefaults, ImportKind } from "@domain";
 
 type ImporterFactory = (context: CallContext, defaults: ImportDefaults) => Importer;
 

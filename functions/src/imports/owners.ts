@@ -1,6 +1,6 @@
 import { memoize } from "es-toolkit";
-import { requireValue, RowError } from "./plan";
 import { foldText, type Customer, type ImportRow, type Profile } from "@domain";
+import { requireValue, RowError } from "./plan";
 
 type OwnerFields = Pick<Customer, "owner_id" | "team_id">;
 type OwnerResolver = (row: ImportRow, current: Customer | null) => OwnerFields;

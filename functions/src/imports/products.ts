@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { pick } from "es-toolkit";
+import { foldText, type ImportDefaults } from "@domain";
 import type { CallContext } from "../lib/context";
 import { commitRows, type CommitPolicy } from "./commit-rows";
 import { planRows, requireValue, type Importer } from "./plan";
 import { queryByValues } from "./query-by-values";
-import { foldText, type ImportDefaults } from "@domain";
 
 export function createProductImporter({ database }: CallContext, defaults: ImportDefaults): Importer {
   const policy: CommitPolicy<"products"> = {

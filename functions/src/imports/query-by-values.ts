@@ -1,6 +1,5 @@
 import { chunk, compact, uniq } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
-import { queryRecords } from "../lib/records";
 import {
   addFilters,
   MAX_IN_VALUE_COUNT,
@@ -10,6 +9,7 @@ import {
   type RecordQuery,
   type Records,
 } from "@domain";
+import { queryRecords } from "../lib/records";
 
 const MAX_RANGE_RECORDS_PER_VALUE = 2;
 

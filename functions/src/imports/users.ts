@@ -1,9 +1,3 @@
-import { createAccount } from "../accounts/create-account";
-import { updateUser } from "../accounts/users";
-import type { CallContext } from "../lib/context";
-import { queryRecords } from "../lib/records";
-import { planRows, requireValue, RowError, type Importer, type ImportPolicy, type RowPlan } from "./plan";
-import { queryByValues } from "./query-by-values";
 import {
   foldText,
   type ImportDefaults,
@@ -12,6 +6,12 @@ import {
   type Profile,
   type Team,
 } from "@domain";
+import { createAccount } from "../accounts/create-account";
+import { updateUser } from "../accounts/users";
+import type { CallContext } from "../lib/context";
+import { queryRecords } from "../lib/records";
+import { planRows, requireValue, RowError, type Importer, type ImportPolicy, type RowPlan } from "./plan";
+import { queryByValues } from "./query-by-values";
 
 /** A new user's `id` is empty until the account is created. */
 type ImportedUser = NewUser & Pick<Profile, "id" | "active">;

@@ -1,10 +1,10 @@
 import { createHash, timingSafeEqual } from "node:crypto";
 import type { Request } from "firebase-functions/https";
 import { z } from "zod";
+import { idSchema, RefusalError, type Instant, type RefusalReason } from "@domain";
 import type { ServerDependencies } from "../lib/context";
 import { parseInput } from "../lib/input";
 import { markOrderDelivered } from "../orders/deliver-order";
-import { idSchema, RefusalError, type Instant, type RefusalReason } from "@domain";
 
 interface HttpReply {
   status: number;

@@ -1,6 +1,6 @@
+import { FAILED_ORDERS_QUERY, HELD_ORDERS_QUERY, type integrationCallables } from "@domain";
 import type { CallableHandlers } from "../lib/context";
 import { queueOrders, retryOrderSync } from "./retries";
-import { FAILED_ORDERS_QUERY, HELD_ORDERS_QUERY, type integrationCallables } from "@domain";
 
 export const integrationHandlers: CallableHandlers<typeof integrationCallables> = {
   getIntegrationStatus: (_input, { getIntegrationSettings }) =>

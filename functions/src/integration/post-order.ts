@@ -1,8 +1,8 @@
 import { compact } from "es-toolkit";
 import { z } from "zod";
+import { SECOND_MS, SYNC_TIMEOUT_CODE, type SyncEvent } from "@domain";
 import type { IntegrationSettings } from "../lib/context";
 import type { OrderPayload } from "./payload";
-import { SECOND_MS, SYNC_TIMEOUT_CODE, type SyncEvent } from "@domain";
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const MAX_REPLY_BYTES = 1024 * 1024;

@@ -1,4 +1,5 @@
 import type { Firestore } from "firebase-admin/firestore";
+import { getRetryTime, MINUTE_MS, type Instant, type Order, type SyncEvent } from "@domain";
 import type { ServerDependencies } from "../lib/context";
 import { retryOnConflict, writeIfUnchanged } from "../lib/optimistic";
 import type { RecordWrite } from "../lib/record-write";
@@ -6,7 +7,6 @@ import { buildUpdate, decodeSnapshot, getCompany, getRecord, getReference } from
 import { runTransaction } from "../lib/transaction";
 import { buildOrderPayload } from "./payload";
 import { postOrder, type PushResult } from "./post-order";
-import { getRetryTime, MINUTE_MS, type Instant, type Order, type SyncEvent } from "@domain";
 
 /**
  * A run leases an order by moving its `next_attempt_at` this far ahead. No other run finds the order due

@@ -1,9 +1,9 @@
+import { getSyncPhase, isSyncBlocked, RefusalError, type RecordQuery } from "@domain";
 import { requireAccess } from "../lib/access";
 import { updateRecords } from "../lib/bulk-update";
 import type { CallableHandler, CallContext } from "../lib/context";
 import { getRecord } from "../lib/records";
 import { pushOrder } from "./push-order";
-import { getSyncPhase, isSyncBlocked, RefusalError, type RecordQuery } from "@domain";
 
 function assertConfigured({ getIntegrationSettings }: CallContext): void {
   if (getIntegrationSettings().url === "") throw new RefusalError("integration_not_configured");

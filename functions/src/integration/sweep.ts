@@ -1,9 +1,9 @@
 import { forEachAsync } from "es-toolkit";
 import * as logger from "firebase-functions/logger";
+import { SECOND_MS, type Instant } from "@domain";
 import type { ServerDependencies } from "../lib/context";
 import { buildQuery } from "../lib/records";
 import { pushOrderIfDue } from "./push-order";
-import { SECOND_MS, type Instant } from "@domain";
 
 const PAGE_SIZE = 100;
 const CONCURRENT_PUSH_COUNT = 10;

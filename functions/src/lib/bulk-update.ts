@@ -1,8 +1,8 @@
 import { chunk } from "es-toolkit";
 import type { Firestore, Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import { decodeRecord, type Collection, type FieldName, type RecordQuery, type Records } from "@domain";
 import { retryOnConflict, writeIfUnchanged } from "./optimistic";
 import { buildQuery, buildUpdate } from "./records";
-import { decodeRecord, type Collection, type FieldName, type RecordQuery, type Records } from "@domain";
 
 const PAGE_SIZE = 500;
 /**

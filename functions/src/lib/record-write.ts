@@ -1,6 +1,6 @@
 import type { DocumentSnapshot, Timestamp } from "firebase-admin/firestore";
-import { decodeSnapshot } from "./records";
 import type { Collection, Records } from "@domain";
+import { decodeSnapshot } from "./records";
 
 /** One committed write, as a trigger reports it. The record may have changed again since. */
 export interface RecordWrite<C extends Collection> {

@@ -1,4 +1,5 @@
 import type { Firestore, Transaction } from "firebase-admin/firestore";
+import type { Collection, RecordQuery, Records, RecordTransaction } from "@domain";
 import {
   buildDocument,
   buildQuery,
@@ -7,7 +8,6 @@ import {
   decodeSnapshot,
   getReference,
 } from "./records";
-import type { Collection, RecordQuery, Records, RecordTransaction } from "@domain";
 
 export interface ServerTransaction extends RecordTransaction {
   queryRecords<C extends Collection>(query: RecordQuery<C>): Promise<Records[C][]>;

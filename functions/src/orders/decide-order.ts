@@ -1,9 +1,9 @@
+import { canDecideOrder, RefusalError, type Actor, type Order } from "@domain";
 import { buildDecisionEvent } from "../activity/events";
 import { revertLastOrder } from "../customers/last-order";
 import { requireAccess } from "../lib/access";
 import type { CallableHandler, CallContext } from "../lib/context";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
-import { canDecideOrder, RefusalError, type Actor, type Order } from "@domain";
 
 function assertAwaitingDecision({ status }: Order): void {
   if (status === "draft") throw new RefusalError("invalid_status_move");

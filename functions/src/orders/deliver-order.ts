@@ -1,6 +1,6 @@
 import type { Firestore } from "firebase-admin/firestore";
-import { runTransaction } from "../lib/transaction";
 import { ORDER_MOVES, RefusalError, type Instant, type Order } from "@domain";
+import { runTransaction } from "../lib/transaction";
 
 /** Idempotent. Refuses with "not_found" or "invalid_status_move"; the caller checks authorization. */
 export function markOrderDelivered(database: Firestore, orderId: string, now: Instant): Promise<Order> {

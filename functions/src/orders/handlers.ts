@@ -1,8 +1,8 @@
+import type { orderCallables } from "@domain";
 import type { CallableHandlers } from "../lib/context";
 import { approveOrder, rejectOrder, reportOrderMistake } from "./decide-order";
 import { markOrderDelivered } from "./deliver-order";
 import { submitOrder } from "./submit-order";
-import type { orderCallables } from "@domain";
 
 export const orderHandlers: CallableHandlers<typeof orderCallables> = {
   submitOrder,

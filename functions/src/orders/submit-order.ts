@@ -1,13 +1,5 @@
 import { compact, Mutex, uniq } from "es-toolkit";
 import type { DocumentSnapshot, Firestore } from "firebase-admin/firestore";
-import { buildSubmitEvent } from "../activity/events";
-import { buildLastOrder } from "../customers/last-order";
-import { requireAccess } from "../lib/access";
-import type { CallableHandler, CallContext } from "../lib/context";
-import { parseInput } from "../lib/input";
-import { retryOnConflict, writeIfUnchanged } from "../lib/optimistic";
-import { buildDocument, buildUpdate, decodeSnapshot, getCompany, getReference } from "../lib/records";
-import { getCounterReference, type OrderCounter } from "./counter";
 import {
   canAccess,
   getDayKey,
@@ -23,6 +15,14 @@ import {
   type Order,
   type Repricing,
 } from "@domain";
+import { buildSubmitEvent } from "../activity/events";
+import { buildLastOrder } from "../customers/last-order";
+import { requireAccess } from "../lib/access";
+import type { CallableHandler, CallContext } from "../lib/context";
+import { parseInput } from "../lib/input";
+import { retryOnConflict, writeIfUnchanged } from "../lib/optimistic";
+import { buildDocument, buildUpdate, decodeSnapshot, getCompany, getReference } from "../lib/records";
+import { getCounterReference, type OrderCounter } from "./counter";
 
 /** Queues this instance's submissions, so that only separate instances conflict on the counter. */
 const counterMutex = new Mutex();

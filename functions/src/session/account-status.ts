@@ -1,9 +1,9 @@
 import type { Firestore } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import { z } from "zod";
+import { idSchema } from "@domain";
 import { getSignInEventId } from "../activity/events";
 import { getRecord } from "../lib/records";
-import { idSchema } from "@domain";
 
 const inputSchema = z.object({ user_id: idSchema, sign_in_id: idSchema });
 

@@ -1,9 +1,9 @@
 import { HttpsError } from "firebase-functions/https";
+import { commitChange, type sessionCallables } from "@domain";
 import { buildSignInEvent } from "../activity/events";
 import type { CallableHandlers } from "../lib/context";
 import { getCompany } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
-import { commitChange, type sessionCallables } from "@domain";
 
 export const sessionHandlers: CallableHandlers<typeof sessionCallables> = {
   async recordSignIn({ sign_in_id }, { database, actor, now }) {

@@ -1,7 +1,7 @@
 import { mapAsync } from "es-toolkit";
+import { getTargetId, isActiveRep, RefusalError, type Target } from "@domain";
 import type { CallableHandler } from "../lib/context";
 import { runTransaction, type ServerTransaction } from "../lib/transaction";
-import { getTargetId, isActiveRep, RefusalError, type Target } from "@domain";
 
 /** An existing target keeps its team, so that correcting an earlier month does not move it after its rep. */
 async function buildTarget(

@@ -1,9 +1,9 @@
 import type { Firestore } from "firebase-admin/firestore";
+import { getDayKey, MAX_VISIT_DURATION_MS, updateVisitLock, type Instant, type Visit } from "@domain";
 import { updateRecords } from "../lib/bulk-update";
 import type { ServerDependencies } from "../lib/context";
 import { getCompany, queryRecords } from "../lib/records";
 import { runTransaction } from "../lib/transaction";
-import { getDayKey, MAX_VISIT_DURATION_MS, updateVisitLock, type Instant, type Visit } from "@domain";
 
 type SweepDependencies = Pick<ServerDependencies, "database">;
 

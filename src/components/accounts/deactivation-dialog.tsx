@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LastActivityField } from "./last-activity-field";
-import { OpenWorkSummary } from "./open-work-summary";
 import { Card } from "@/components/ui/card";
 import { Dialog } from "@/components/ui/dialog";
 import { OptionRow } from "@/components/ui/select";
@@ -11,6 +9,8 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import { useOpenWorkCounts } from "@/hooks/accounts/use-open-work-counts";
 import { showToast } from "@/lib/toast";
 import { hasOpenWork, type Profile } from "@domain";
+import { LastActivityField } from "./last-activity-field";
+import { OpenWorkSummary } from "./open-work-summary";
 
 export function DeactivationDialog({ user, onClose }: { user: Profile; onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import IconEraser from "@tabler/icons-react-native/IconEraser";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { DeletionBadge } from "./deletion-badge";
 import { BULK_REQUEST_TIMEOUT_MS } from "@/api/request";
 import { ReasonDialog } from "@/components/forms/reason-dialog";
 import { ButtonRow } from "@/components/ui/button-row";
@@ -16,6 +15,7 @@ import { usePersonName } from "@/hooks/use-people";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
 import type { DeletionRequest } from "@domain";
+import { DeletionBadge } from "./deletion-badge";
 
 /** A user's deletion request, with the admin's actions while it is open. */
 export function DeletionReviewCard({ request }: { request: DeletionRequest }): ReactElement {

@@ -6,8 +6,6 @@ import IconUserCheck from "@tabler/icons-react-native/IconUserCheck";
 import IconUserOff from "@tabler/icons-react-native/IconUserOff";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DeactivationDialog } from "./deactivation-dialog";
-import { showInvitationToast } from "./unsent-invitations-notice";
 import { ActionMenu } from "@/components/ui/action-menu";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -17,6 +15,8 @@ import { useAssignablePeople } from "@/hooks/use-people";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
 import { isLastAdmin, type Profile } from "@domain";
+import { DeactivationDialog } from "./deactivation-dialog";
+import { showInvitationToast } from "./unsent-invitations-notice";
 
 export function UserMenu({ user, hasOpenRequest }: { user: Profile; hasOpenRequest: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,6 @@ import IconUser from "@tabler/icons-react-native/IconUser";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { TeamNameDialog } from "./team-name-dialog";
 import { BULK_REQUEST_TIMEOUT_MS } from "@/api/request";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { EMAIL_INPUT_PROPS, TextField } from "@/components/forms/text-field";
@@ -22,6 +21,7 @@ import { useDisclosure } from "@/hooks/use-disclosure";
 import { useTeamOptions } from "@/hooks/use-teams";
 import { showToast } from "@/lib/toast";
 import { newUserSchema, ROLES, type NewUser } from "@domain";
+import { TeamNameDialog } from "./team-name-dialog";
 
 interface UserFormProps {
   /** Null for an invitation. */

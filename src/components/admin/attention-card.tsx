@@ -7,7 +7,6 @@ import IconPlugConnectedX from "@tabler/icons-react-native/IconPlugConnectedX";
 import IconUsersGroup from "@tabler/icons-react-native/IconUsersGroup";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { OPEN_DELETION_REQUESTS_QUERY } from "@domain";
 import { DeletionBadge } from "@/components/accounts/deletion-badge";
 import { InactiveOwnerRow } from "@/components/accounts/inactive-owner-row";
 import { QueryFallback } from "@/components/templates/query-fallback";
@@ -21,6 +20,7 @@ import { useUnsentInvitationCount } from "@/hooks/accounts/use-unsent-invitation
 import { useRecords } from "@/hooks/data/use-records";
 import { useBlockedOrderCounts } from "@/hooks/integration/use-blocked-order-counts";
 import { useTeams } from "@/hooks/use-teams";
+import { OPEN_DELETION_REQUESTS_QUERY } from "@domain";
 
 function useUnmanagedTeamCount(): number {
   const getTeamMembers = useTeamMembers();

@@ -3,7 +3,6 @@ import IconPackage from "@tabler/icons-react-native/IconPackage";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ArchiveButton } from "./archive-button";
 import { TextField } from "@/components/forms/text-field";
 import { FormTemplate } from "@/components/templates/form-template";
 import { CardBody, SectionCard } from "@/components/ui/card";
@@ -21,6 +20,7 @@ import {
   type Product,
   type ProductFields,
 } from "@domain";
+import { ArchiveButton } from "./archive-button";
 
 const formSchema = productFieldsSchema.extend({ unit_price: typedAmountSchema });
 

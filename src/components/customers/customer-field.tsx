@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { CustomerSearchList } from "./customer-search-list";
 import { Field, type BoundFieldProps } from "@/components/forms/field";
 import { Button } from "@/components/ui/button";
 import { SelectTrigger } from "@/components/ui/select-trigger";
 import { Sheet } from "@/components/ui/sheet";
 import { useCustomer } from "@/hooks/customers/use-customer";
 import { useDisclosure } from "@/hooks/use-disclosure";
+import { CustomerSearchList } from "./customer-search-list";
 
 interface CustomerFieldProps<Values extends FieldValues, Output> extends BoundFieldProps<
   Values,

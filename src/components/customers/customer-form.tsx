@@ -5,7 +5,6 @@ import IconBuildingStore from "@tabler/icons-react-native/IconBuildingStore";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { LocationField } from "./location-field";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { TextField } from "@/components/forms/text-field";
 import { FormTemplate } from "@/components/templates/form-template";
@@ -25,6 +24,7 @@ import {
   type Customer,
   type CustomerFields,
 } from "@domain";
+import { LocationField } from "./location-field";
 
 export function CustomerForm({ customer }: { customer: Customer | null }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,6 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CodeDialog } from "./code-dialog";
 import { ActionMenu } from "@/components/ui/action-menu";
 import { IconButton } from "@/components/ui/icon-button";
 import { useActor } from "@/contexts/account-context";
@@ -16,6 +15,7 @@ import { useDisclosure } from "@/hooks/use-disclosure";
 import { askConfirmation } from "@/lib/confirmation";
 import { showToast } from "@/lib/toast";
 import { isSupervisor, type Customer } from "@domain";
+import { CodeDialog } from "./code-dialog";
 
 export function CustomerMenu({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();

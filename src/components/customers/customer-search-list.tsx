@@ -2,7 +2,6 @@ import IconBuildingStore from "@tabler/icons-react-native/IconBuildingStore";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CustomerRow } from "./customer-row";
 import { RecordList } from "@/components/templates/record-list";
 import type { RowSelection } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
@@ -10,6 +9,7 @@ import { useActor } from "@/contexts/account-context";
 import { useCustomerSearch } from "@/hooks/customers/use-customer-search";
 import { useNetworkStatus } from "@/hooks/data/use-network-status";
 import type { Customer } from "@domain";
+import { CustomerRow } from "./customer-row";
 
 interface CustomerSearchListProps {
   /** By default, every customer that the user may read; offline, the user's own. */

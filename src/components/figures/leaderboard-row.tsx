@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { TargetBar } from "./target-progress";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { usePersonName } from "@/hooks/use-people";
@@ -14,6 +13,7 @@ import {
   type RepSummary,
   type Target,
 } from "@domain";
+import { TargetBar } from "./target-progress";
 
 interface LeaderboardRowProps {
   rank: number;

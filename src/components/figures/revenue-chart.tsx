@@ -3,11 +3,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
-import { AXIS_SECTION_COUNT, formatAxisValue, getAxisStep } from "./chart-axis";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useTheme } from "@/contexts/theme-context";
 import { getBookedAmount, type DayKey, type DayTotals } from "@domain";
+import { AXIS_SECTION_COUNT, formatAxisValue, getAxisStep } from "./chart-axis";
 
 const PLOT_HEIGHT = 110;
 const AXIS_WIDTH = 40;

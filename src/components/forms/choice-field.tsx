@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { Field, type BoundFieldProps } from "./field";
 import { ChoiceGroup } from "@/components/ui/choice-group";
 import type { Option } from "@/components/ui/option";
 import { Select } from "@/components/ui/select";
+import { Field, type BoundFieldProps } from "./field";
 
 interface ChoiceFieldProps<Values extends FieldValues, Output> extends BoundFieldProps<
   Values,

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { Field, type BoundFieldProps } from "./field";
 import { DateSelect, type DateSelectProps } from "@/components/ui/date-select";
+import { Field, type BoundFieldProps } from "./field";
 
 type DateFieldProps<Values extends FieldValues, Output> = BoundFieldProps<Values, Output, string> &
   Pick<DateSelectProps, "mode">;

@@ -3,8 +3,8 @@ import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
 import { useState, type ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { TextField, type TextFieldProps } from "./text-field";
 import { IconButton } from "@/components/ui/icon-button";
+import { TextField, type TextFieldProps } from "./text-field";
 
 export function PasswordField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,

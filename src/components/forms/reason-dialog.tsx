@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { TextField } from "./text-field";
 import { Dialog } from "@/components/ui/dialog";
 import { confirmDiscard } from "@/hooks/use-discard-guard";
 import { reasonSchema } from "@domain";
+import { TextField } from "./text-field";
 
 const formSchema = z.object({ reason: reasonSchema });
 

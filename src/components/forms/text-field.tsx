@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Controller, type FieldValues } from "react-hook-form";
-import { Field, type BoundFieldProps } from "./field";
 import { Input, type InputProps } from "@/components/ui/input";
+import { Field, type BoundFieldProps } from "./field";
 
 export type TextFieldProps<Values extends FieldValues, Output> = BoundFieldProps<Values, Output, string> &
   InputProps;

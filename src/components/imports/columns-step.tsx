@@ -4,8 +4,6 @@ import IconColumns3 from "@tabler/icons-react-native/IconColumns3";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { DefaultsCard } from "./defaults-card";
-import { buildSettingsSchema, getSettingsValues } from "./settings-form";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { FormTemplate } from "@/components/templates/form-template";
 import { CardBody, SectionCard } from "@/components/ui/card";
@@ -14,6 +12,8 @@ import type { Option } from "@/components/ui/option";
 import type { ImportFile } from "@/hooks/imports/use-import-file";
 import type { ImportSettings } from "@/hooks/imports/use-import-run";
 import { listImportFields, type ImportField, type ImportTable } from "@domain";
+import { DefaultsCard } from "./defaults-card";
+import { buildSettingsSchema, getSettingsValues } from "./settings-form";
 
 const EXAMPLE_ROW_COUNT = 20;
 const MAX_EXAMPLE_LENGTH = 80;

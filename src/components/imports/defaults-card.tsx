@@ -1,7 +1,6 @@
 import IconPencilPlus from "@tabler/icons-react-native/IconPencilPlus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { SettingsControl } from "./settings-form";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { TextField } from "@/components/forms/text-field";
 import { CardBody, SectionCard } from "@/components/ui/card";
@@ -9,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { usePersonOptions } from "@/hooks/use-people";
 import { useTeamOptions } from "@/hooks/use-teams";
 import { CUSTOMER_TYPES, ROLES, type ImportField, type ImportKind } from "@domain";
+import type { SettingsControl } from "./settings-form";
 
 const DEFAULTABLE_FIELDS = {
   products: ["unit"],

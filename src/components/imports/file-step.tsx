@@ -1,4 +1,3 @@
-import { getDeviceDecimalSeparator } from "@/lib/i18n";
 import IconFileImport from "@tabler/icons-react-native/IconFileImport";
 import IconFileSpreadsheet from "@tabler/icons-react-native/IconFileSpreadsheet";
 import IconShare from "@tabler/icons-react-native/IconShare";
@@ -13,6 +12,7 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/contexts/services-context";
 import type { RefusedFile } from "@/hooks/imports/use-import-file";
+import { getDeviceDecimalSeparator } from "@/lib/i18n";
 import { describeImportProblem } from "@/lib/import-problem";
 import { buildTemplateCsv, IMPORT_KINDS, LIMITS, type ImportKind } from "@domain";
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
+import type { ImportFile } from "@/hooks/imports/use-import-file";
+import { useImportRun } from "@/hooks/imports/use-import-run";
 import { ColumnsStep } from "./columns-step";
 import { ProgressStep } from "./progress-step";
 import { ReviewStep } from "./review-step";
-import type { ImportFile } from "@/hooks/imports/use-import-file";
-import { useImportRun } from "@/hooks/imports/use-import-run";
 
 /** The steps after a file has been picked. They share one route, and going back returns to the previous step. */
 export function ImportSteps({

@@ -3,7 +3,6 @@ import { keyBy } from "es-toolkit";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { AddedRow, ChangedRow, SkippedRow } from "./report-rows";
 import { Card } from "@/components/ui/card";
 import { EmptyNote } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
@@ -11,6 +10,7 @@ import type { Tone } from "@/constants/colors";
 import { useFormatter } from "@/contexts/formatter-context";
 import { mergeClasses } from "@/lib/merge-classes";
 import type { AcceptedRow, ImportJob, ImportReport, ProblemRow } from "@domain";
+import { AddedRow, ChangedRow, SkippedRow } from "./report-rows";
 
 const GROUPS = ["added", "changed", "skipped"] as const;
 const GROUP_TONES = { added: "success", changed: "info", skipped: "danger" } satisfies Record<string, Tone>;

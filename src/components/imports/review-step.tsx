@@ -1,10 +1,8 @@
-import { getDeviceDecimalSeparator } from "@/lib/i18n";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import IconShare from "@tabler/icons-react-native/IconShare";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ReportList } from "./report-list";
 import { UnsentInvitationsNotice } from "@/components/accounts/unsent-invitations-notice";
 import { Screen } from "@/components/templates/screen";
 import { ActionBar } from "@/components/templates/scroll-content";
@@ -14,8 +12,10 @@ import type { Tone } from "@/constants/colors";
 import { useServices } from "@/contexts/services-context";
 import type { ImportFile } from "@/hooks/imports/use-import-file";
 import type { ImportReview } from "@/hooks/imports/use-import-run";
+import { getDeviceDecimalSeparator } from "@/lib/i18n";
 import { describeImportProblem } from "@/lib/import-problem";
 import { buildImportReport, buildProblemsCsv, isWriteOutcome } from "@domain";
+import { ReportList } from "./report-list";
 
 const STAGE_TONES = {
   ready: "info",

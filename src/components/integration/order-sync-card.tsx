@@ -2,10 +2,6 @@ import IconPlugConnected from "@tabler/icons-react-native/IconPlugConnected";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { RetryButton } from "./retry-button";
-import { SyncBadge } from "./sync-badge";
-import { SyncEventRow } from "./sync-event-row";
-import { SyncSummary } from "./sync-summary";
 import { QueryRows } from "@/components/templates/query-rows";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { DetailField } from "@/components/ui/detail-field";
@@ -14,6 +10,10 @@ import { useActor } from "@/contexts/account-context";
 import { useRecords } from "@/hooks/data/use-records";
 import { buildOrderSyncEventsQuery } from "@/hooks/integration/queries";
 import { getSyncPhase, isSyncBlocked, type Order } from "@domain";
+import { RetryButton } from "./retry-button";
+import { SyncBadge } from "./sync-badge";
+import { SyncEventRow } from "./sync-event-row";
+import { SyncSummary } from "./sync-summary";
 
 function AttemptRows({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { RetryButton } from "./retry-button";
-import { SyncSummary } from "./sync-summary";
 import { ListRow } from "@/components/ui/list-row";
 import { useFormatter } from "@/contexts/formatter-context";
 import { joinDetails } from "@/lib/format";
 import { isSyncBlocked, type Order } from "@domain";
+import { RetryButton } from "./retry-button";
+import { SyncSummary } from "./sync-summary";
 
 export function SyncOrderRow({ order }: { order: Order }): ReactElement {
   const { formatMoney } = useFormatter();

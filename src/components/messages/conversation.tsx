@@ -1,12 +1,12 @@
 import { useRef, type ReactElement } from "react";
 import type { FlatList } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { Composer } from "./composer";
-import { MessageList } from "./message-list";
 import { Screen } from "@/components/templates/screen";
 import { useChannelMessages } from "@/hooks/messages/use-channel-messages";
 import type { Channel } from "@/hooks/messages/use-channels";
 import type { TimelineMessage } from "@domain";
+import { Composer } from "./composer";
+import { MessageList } from "./message-list";
 
 export function Conversation({ channel }: { channel: Channel }): ReactElement {
   const messages = useChannelMessages(channel.id);

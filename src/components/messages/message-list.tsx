@@ -3,7 +3,6 @@ import IconMessages from "@tabler/icons-react-native/IconMessages";
 import { useState, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View, type ListRenderItemInfo } from "react-native";
-import { MessageRow } from "./message-row";
 import { QueryFallback } from "@/components/templates/query-fallback";
 import { ScrollContent } from "@/components/templates/scroll-content";
 import { Button } from "@/components/ui/button";
@@ -11,6 +10,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import type { QueryState } from "@/lib/query-state";
 import type { TimelineMessage } from "@domain";
+import { MessageRow } from "./message-row";
 
 /** Within this offset the list follows new messages. Beyond it, the visible messages stay still. */
 const AUTOSCROLL_THRESHOLD = 120;

@@ -3,12 +3,12 @@ import IconClock from "@tabler/icons-react-native/IconClock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SLOW_SYNC_DELAY_MS } from "./connection-strip";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useNetworkStatus } from "@/hooks/data/use-network-status";
 import { useOutboxEntry } from "@/hooks/data/use-outbox";
 import { useDelayedFlag } from "@/hooks/use-delayed-flag";
+import { SLOW_SYNC_DELAY_MS } from "./connection-strip";
 
 /** "Not sent yet", while the record has changes in the outbox. Pass it as the child of a `ListRow`. */
 export function UnsentMark({ recordId }: { recordId: string }): ReactElement | null {

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import IconReceipt from "@tabler/icons-react-native/IconReceipt";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { OrderRow } from "./order-row";
 import { QueryRows } from "@/components/templates/query-rows";
 import { Button } from "@/components/ui/button";
 import { SectionCard } from "@/components/ui/card";
 import { EmptyNote } from "@/components/ui/empty-state";
 import { useOrderList } from "@/hooks/orders/use-order-list";
 import type { Customer } from "@domain";
+import { OrderRow } from "./order-row";
 
 const FIRST_PAGE_SIZE = 5;
 

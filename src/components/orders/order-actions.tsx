@@ -6,8 +6,6 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconTruckDelivery from "@tabler/icons-react-native/IconTruckDelivery";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DecisionActions } from "./decision-actions";
-import { useOrderSubmission } from "./use-order-submission";
 import { ReasonDialog } from "@/components/forms/reason-dialog";
 import { ActionBar } from "@/components/templates/scroll-content";
 import { Button } from "@/components/ui/button";
@@ -17,6 +15,8 @@ import { useWorkspace } from "@/contexts/workspace-context";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { askConfirmation } from "@/lib/confirmation";
 import { canDecideOrder, type Actor, type Order } from "@domain";
+import { DecisionActions } from "./decision-actions";
+import { useOrderSubmission } from "./use-order-submission";
 
 function DraftActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { OrderTotalsSummary } from "./order-totals";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { joinDetails } from "@/lib/format";
 import { priceOrder, type Cents, type OrderLineFields } from "@domain";
+import { OrderTotalsSummary } from "./order-totals";
 
 export function LineHeading({
   name,

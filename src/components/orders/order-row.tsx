@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { OrderStatusBadge } from "./order-status-badge";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
@@ -10,6 +9,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { usePersonName } from "@/hooks/use-people";
 import { joinDetails } from "@/lib/format";
 import type { Order } from "@domain";
+import { OrderStatusBadge } from "./order-status-badge";
 
 /** `omitsCustomer` is for a list that belongs to one customer. */
 export function OrderRow({

@@ -1,6 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { OrderLines } from "./order-lines";
-import { PriceChangesNotice } from "./price-changes-notice";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { submitDraft } from "@/hooks/orders/submit-draft";
@@ -8,6 +6,8 @@ import { askConfirmation } from "@/lib/confirmation";
 import { ConnectionError } from "@/lib/errors";
 import { showToast } from "@/lib/toast";
 import type { Order, OrderFields, Repricing } from "@domain";
+import { OrderLines } from "./order-lines";
+import { PriceChangesNotice } from "./price-changes-notice";
 
 interface OrderSubmission {
   confirmOrder: (order: Pick<OrderFields, "customer_id" | "lines">) => Promise<boolean>;

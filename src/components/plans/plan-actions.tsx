@@ -3,7 +3,6 @@ import IconCalendarShare from "@tabler/icons-react-native/IconCalendarShare";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MoveDialog } from "./move-dialog";
 import { ActionBar } from "@/components/templates/scroll-content";
 import { ButtonRow } from "@/components/ui/button-row";
 import { StartVisitButton } from "@/components/visits/start-visit-button";
@@ -13,6 +12,7 @@ import { usePlanActions } from "@/hooks/plans/use-plan-actions";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useVisitCustomer } from "@/hooks/visits/use-visit-customer";
 import type { Visit } from "@domain";
+import { MoveDialog } from "./move-dialog";
 
 /** The action bar of a visit that has not been started. */
 export function PlanActions({ visit }: { visit: Visit }): ReactElement {

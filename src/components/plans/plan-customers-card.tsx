@@ -5,7 +5,6 @@ import { xorBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import type { FieldError } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { CallingOrderList } from "./calling-order-list";
 import { CustomerSearchList } from "@/components/customers/customer-search-list";
 import { FieldErrorText } from "@/components/forms/field";
 import { Button } from "@/components/ui/button";
@@ -17,6 +16,7 @@ import { Text } from "@/components/ui/text";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { joinDetails } from "@/lib/format";
 import type { Customer } from "@domain";
+import { CallingOrderList } from "./calling-order-list";
 
 interface PlanCustomersCardProps {
   /** In calling order. */

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { PlanCustomersCard } from "./plan-customers-card";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { DateField } from "@/components/forms/date-field";
 import { FormTemplate } from "@/components/templates/form-template";
@@ -23,6 +22,7 @@ import {
   type Customer,
   type PlanFormValues,
 } from "@domain";
+import { PlanCustomersCard } from "./plan-customers-card";
 
 export function PlanForm({ defaultValues }: { defaultValues: PlanFormValues }): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import IconArrowsSort from "@tabler/icons-react-native/IconArrowsSort";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CallingOrderList } from "./calling-order-list";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Sheet } from "@/components/ui/sheet";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { showToast } from "@/lib/toast";
 import type { Visit } from "@domain";
+import { CallingOrderList } from "./calling-order-list";
 
 /** Changes the calling order of `visits`, the planned visits of one person and day. */
 export function ReorderButton({ visits }: { visits: Visit[] }): ReactElement {

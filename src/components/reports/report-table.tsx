@@ -2,7 +2,6 @@ import { orderBy } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { chooseTableLayout, TableHeader, TableRow, type TableCell } from "./table-row";
 import { Button } from "@/components/ui/button";
 import { SectionCard } from "@/components/ui/card";
 import { EmptyNote } from "@/components/ui/empty-state";
@@ -10,6 +9,7 @@ import type { IconGlyph } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { usePersonName } from "@/hooks/use-people";
 import { foldText, type Report, type ReportMeasures } from "@domain";
+import { chooseTableLayout, TableHeader, TableRow, type TableCell } from "./table-row";
 
 const INITIAL_ROW_COUNT = 6;
 const ROW_COUNT_STEP = 50;

@@ -1,13 +1,13 @@
 import IconChartBar from "@tabler/icons-react-native/IconChartBar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ReportTable } from "./report-table";
-import { useReportTables } from "./use-report-tables";
 import { QueryFallback } from "@/components/templates/query-fallback";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { QueryState } from "@/lib/query-state";
 import { isReportEmpty, type Report, type ReportFilter } from "@domain";
+import { ReportTable } from "./report-table";
+import { useReportTables } from "./use-report-tables";
 
 interface ReportTablesProps {
   query: QueryState<Report>;

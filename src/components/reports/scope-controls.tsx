@@ -2,7 +2,6 @@ import { sortBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { foldText, type Report, type Scope } from "@domain";
 import { Field } from "@/components/forms/field";
 import type { Option } from "@/components/ui/option";
 import { Select } from "@/components/ui/select";
@@ -10,6 +9,7 @@ import { useActor } from "@/contexts/account-context";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
 import { usePersonName } from "@/hooks/use-people";
 import { useTeamOptions } from "@/hooks/use-teams";
+import { foldText, type Report, type Scope } from "@domain";
 
 const UNFILTERED = "";
 

@@ -7,7 +7,6 @@ import IconTargetArrow from "@tabler/icons-react-native/IconTargetArrow";
 import { sumBy } from "es-toolkit";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
-import type { TableDefinition } from "./report-table";
 import { useFormatter } from "@/contexts/formatter-context";
 import type { Formatter } from "@/lib/format";
 import {
@@ -21,6 +20,7 @@ import {
   type ReportFlag,
   type ReportMeasures,
 } from "@domain";
+import type { TableDefinition } from "./report-table";
 
 const NO_VALUE = "–";
 const ORDER_GROUPS = ["approved", "awaiting", "rejected"] as const;

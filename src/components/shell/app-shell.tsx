@@ -4,14 +4,14 @@ import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { ErrorBoundary } from "./error-boundary";
-import { ThemeProvider, type ThemeSetting } from "./theme-provider";
 import { ToastHost } from "@/components/ui/toast-host";
 import { ServicesContext } from "@/contexts/services-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { i18n } from "@/lib/i18n";
 import { loadPersistedStore } from "@/lib/persisted-store";
 import type { Services } from "@/services/types";
+import { ErrorBoundary } from "./error-boundary";
+import { ThemeProvider, type ThemeSetting } from "./theme-provider";
 
 /** Everything that a screen needs apart from Firebase: services, theme, language, insets and toasts. */
 export function AppShell({

@@ -4,6 +4,17 @@ import { chunk, groupBy, sortBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { MonthStepper } from "@/components/figures/month-stepper";
+import { FormTemplate } from "@/components/templates/form-template";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useWorkspace } from "@/contexts/workspace-context";
+import type { EditableTargets } from "@/hooks/targets/use-editable-targets";
+import { useTargets } from "@/hooks/targets/use-targets";
+import { confirmDiscard } from "@/hooks/use-discard-guard";
+import { useTeamName } from "@/hooks/use-teams";
+import { askConfirmation } from "@/lib/confirmation";
+import { showToast } from "@/lib/toast";
 import {
   addMonths,
   foldText,
@@ -18,17 +29,6 @@ import {
   type TargetFormOutput,
   type TargetFormValues,
 } from "@domain";
-import { MonthStepper } from "@/components/figures/month-stepper";
-import { FormTemplate } from "@/components/templates/form-template";
-import { Button } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
-import { useWorkspace } from "@/contexts/workspace-context";
-import type { EditableTargets } from "@/hooks/targets/use-editable-targets";
-import { useTargets } from "@/hooks/targets/use-targets";
-import { confirmDiscard } from "@/hooks/use-discard-guard";
-import { useTeamName } from "@/hooks/use-teams";
-import { askConfirmation } from "@/lib/confirmation";
-import { showToast } from "@/lib/toast";
 import { TargetsSummary, TeamTargetsCard } from "./target-fields";
 
 function buildFormValues(reps: Profile[], amounts: TargetAmounts): TargetFormValues {

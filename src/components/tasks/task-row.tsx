@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
-import { TaskStatusBadge } from "./task-status-badge";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { Button } from "@/components/ui/button";
 import { CheckMark } from "@/components/ui/check-mark";
@@ -14,6 +13,7 @@ import type { TaskTicks } from "@/hooks/tasks/use-task-ticks";
 import { usePersonName } from "@/hooks/use-people";
 import { joinDetails } from "@/lib/format";
 import { getDayKey, isTaskFinished, isTaskOverdue, type Instant, type Task } from "@domain";
+import { TaskStatusBadge } from "./task-status-badge";
 
 function useTaskSubtitle(task: Task): string {
   const { t } = useTranslation();

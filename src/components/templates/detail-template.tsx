@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
+import type { QueryState } from "@/lib/query-state";
 import { RecordGuard } from "./record-guard";
 import { Screen } from "./screen";
 import { ScrollContent } from "./scroll-content";
-import type { QueryState } from "@/lib/query-state";
 
 interface DetailTemplateProps<Data> {
   title: string;

@@ -3,15 +3,15 @@ import { xor } from "es-toolkit";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ListToolbar, type ListToolbarProps } from "./list-toolbar";
-import { RecordList, type RecordListProps } from "./record-list";
-import { Screen } from "./screen";
-import { SelectionBar, type BulkAction } from "./selection-bar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import type { RowSelection } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { ListToolbar, type ListToolbarProps } from "./list-toolbar";
+import { RecordList, type RecordListProps } from "./record-list";
+import { Screen } from "./screen";
+import { SelectionBar, type BulkAction } from "./selection-bar";
 
 interface ListTemplateProps<Item, Mode extends string>
   extends ListToolbarProps<Mode>, Omit<RecordListProps<Item>, "isFiltered" | "getSelection"> {

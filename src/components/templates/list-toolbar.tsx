@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { FilterButton, FilterChips, type ListFilter } from "./list-filters";
 import { ChoiceGroup, type ChoiceGroupProps } from "@/components/ui/choice-group";
 import { SearchInput, type SearchInputProps } from "@/components/ui/search-input";
+import { FilterButton, FilterChips, type ListFilter } from "./list-filters";
 
 export interface ListToolbarProps<Mode extends string> {
   search?: SearchInputProps;

@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryFallback } from "./query-fallback";
 import { Button } from "@/components/ui/button";
 import { EmptyNote } from "@/components/ui/empty-state";
 import type { QueryState } from "@/lib/query-state";
+import { QueryFallback } from "./query-fallback";
 
 interface QueryRowsProps<Item> {
   query: QueryState<Item[]>;

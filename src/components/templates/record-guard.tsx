@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
+import type { QueryState } from "@/lib/query-state";
 import { NotFound } from "./not-found";
 import { QueryFallback } from "./query-fallback";
 import { Screen } from "./screen";
-import type { QueryState } from "@/lib/query-state";
 
 interface RecordGuardProps<Data> {
   title: string;

@@ -3,14 +3,14 @@ import IconSearchOff from "@tabler/icons-react-native/IconSearchOff";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
-import { QueryFallback } from "./query-fallback";
-import { ScrollContent } from "./scroll-content";
 import { Button } from "@/components/ui/button";
 import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
 import { RowSelectionContext, type RowSelection } from "@/components/ui/list-row";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { SwipeRow, type SwipeAction } from "@/components/ui/swipe-row";
 import type { QueryState } from "@/lib/query-state";
+import { QueryFallback } from "./query-fallback";
+import { ScrollContent } from "./scroll-content";
 
 /** By default FlashList holds the visible rows still, which hides a row that is added at the top. */
 const SCROLL_ANCHORING = { disabled: true };

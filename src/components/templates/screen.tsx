@@ -3,11 +3,11 @@ import { useIsFocused } from "@react-navigation/native";
 import { use, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ScreenHeader } from "./screen-header";
 import { ConflictStrip } from "@/components/offline/conflict-strip";
 import { ConnectionStrip } from "@/components/offline/connection-strip";
 import { OpenVisitStrip } from "@/components/visits/open-visit-strip";
 import type { QueryState } from "@/lib/query-state";
+import { ScreenHeader } from "./screen-header";
 
 export interface ScreenProps {
   title: string;

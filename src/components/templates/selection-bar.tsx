@@ -2,11 +2,11 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ActionBar } from "./scroll-content";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Text } from "@/components/ui/text";
 import { useAndroidBackButton } from "@/hooks/use-android-back-button";
+import { ActionBar } from "./scroll-content";
 
 export interface BulkAction<Item> extends Omit<ButtonProps, "onPress"> {
   /** Selection ends when it resolves, unless it resolves to false. */

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { ListFilter } from "./list-filters";
 import { usePersonOptions } from "@/hooks/use-people";
+import type { ListFilter } from "./list-filters";
 
 /** A supervisor's filter by one person, whose id is `values[0]`. */
 export function usePersonFilter(initialPersonId?: string): ListFilter {

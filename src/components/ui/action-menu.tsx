@@ -2,12 +2,12 @@ import IconDotsVertical from "@tabler/icons-react-native/IconDotsVertical";
 import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { Action } from "@/hooks/use-action";
+import { useDisclosure } from "@/hooks/use-disclosure";
 import { Icon, type IconGlyph } from "./icon";
 import { IconButton } from "./icon-button";
 import { ListRow } from "./list-row";
 import { Sheet } from "./sheet";
-import type { Action } from "@/hooks/use-action";
-import { useDisclosure } from "@/hooks/use-disclosure";
 
 interface MenuItem {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Text } from "./text";
 import type { Tone } from "@/constants/colors";
+import { Text } from "./text";
 
 const MAX_SHOWN_COUNT = 99;
 

@@ -1,11 +1,11 @@
 import { cva } from "class-variance-authority";
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
+import { useAction, type Action } from "@/hooks/use-action";
+import { mergeClasses } from "@/lib/merge-classes";
 import { Icon, type IconGlyph } from "./icon";
 import { Spinner } from "./spinner";
 import { Text, type TextColor } from "./text";
-import { useAction, type Action } from "@/hooks/use-action";
-import { mergeClasses } from "@/lib/merge-classes";
 
 const CONTENT_COLORS = {
   primary: "on-fill",

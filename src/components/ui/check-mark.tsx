@@ -1,8 +1,8 @@
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon } from "./icon";
 import { mergeClasses } from "@/lib/merge-classes";
+import { Icon } from "./icon";
 
 /** The picture of a checkbox or radio button. The pressable around it carries the role and state. */
 export function CheckMark({

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import type { Option } from "./option";
-import { Text } from "./text";
 import { useServices } from "@/contexts/services-context";
 import { useAction, type Action } from "@/hooks/use-action";
 import { mergeClasses } from "@/lib/merge-classes";
+import type { Option } from "./option";
+import { Text } from "./text";
 
 export interface ChoiceGroupProps<Value extends string> {
   label: string;

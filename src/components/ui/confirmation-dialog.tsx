@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { Dialog } from "./dialog";
 import { answerConfirmation, confirmationStore } from "@/lib/confirmation";
+import { Dialog } from "./dialog";
 
 const cancelConfirmation = () => answerConfirmation(false);
 

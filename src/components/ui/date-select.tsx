@@ -3,10 +3,10 @@ import IconClock from "@tabler/icons-react-native/IconClock";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import type { ReactElement } from "react";
-import { SelectTrigger } from "./select-trigger";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useServices } from "@/contexts/services-context";
 import { useDisclosure } from "@/hooks/use-disclosure";
+import { SelectTrigger } from "./select-trigger";
 
 /** The fixed halves of these dates fall in no daylight-saving gap. */
 const MODES = {

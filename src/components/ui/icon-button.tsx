@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
-import { Icon, type IconGlyph } from "./icon";
-import { Spinner } from "./spinner";
 import type { ColorToken } from "@/constants/colors";
 import { useAction, type Action } from "@/hooks/use-action";
 import { mergeClasses } from "@/lib/merge-classes";
+import { Icon, type IconGlyph } from "./icon";
+import { Spinner } from "./spinner";
 
 interface IconButtonProps {
   icon: IconGlyph;

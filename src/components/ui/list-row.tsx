@@ -1,11 +1,11 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { createContext, use, type ReactElement, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { useAction, type Action } from "@/hooks/use-action";
+import { mergeClasses } from "@/lib/merge-classes";
 import { CheckMark } from "./check-mark";
 import { Icon } from "./icon";
 import { Text } from "./text";
-import { useAction, type Action } from "@/hooks/use-action";
-import { mergeClasses } from "@/lib/merge-classes";
 
 export interface RowSelection {
   role: "checkbox" | "radio";

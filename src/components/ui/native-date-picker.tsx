@@ -2,10 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
-import { Button } from "./button";
-import { Sheet } from "./sheet";
 import { useTheme } from "@/contexts/theme-context";
 import type { DatePickerProps } from "@/services/types";
+import { Button } from "./button";
+import { Sheet } from "./sheet";
 
 /** The library's component would reset the open dialog to `value` whenever a parent renders. */
 function AndroidDatePicker({ mode, value, onConfirm, onCancel }: DatePickerProps): null {

@@ -2,9 +2,9 @@ import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import type { Tone } from "@/constants/colors";
 import { Icon } from "./icon";
 import { Text } from "./text";
-import type { Tone } from "@/constants/colors";
 
 interface NoticeProps {
   tone: Tone;

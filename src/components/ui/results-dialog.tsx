@@ -3,10 +3,10 @@ import IconCircleCheck from "@tabler/icons-react-native/IconCircleCheck";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import type { ItemResult } from "@/lib/bulk-results";
 import { Dialog } from "./dialog";
 import { Icon } from "./icon";
 import { Text } from "./text";
-import type { ItemResult } from "@/lib/bulk-results";
 
 interface ResultsDialogProps {
   title: string;

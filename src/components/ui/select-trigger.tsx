@@ -2,9 +2,9 @@ import IconSelector from "@tabler/icons-react-native/IconSelector";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
+import { mergeClasses } from "@/lib/merge-classes";
 import { Icon, type IconGlyph } from "./icon";
 import { Text } from "./text";
-import { mergeClasses } from "@/lib/merge-classes";
 
 interface SelectTriggerProps {
   label: string;

@@ -2,14 +2,14 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
+import { useDisclosure } from "@/hooks/use-disclosure";
+import { matchesSearch } from "@domain";
 import { EmptyNote } from "./empty-state";
 import { ListRow, RowSelectionContext, type RowSelection } from "./list-row";
 import type { Option } from "./option";
 import { SearchInput } from "./search-input";
 import { SelectTrigger } from "./select-trigger";
 import { Sheet } from "./sheet";
-import { useDisclosure } from "@/hooks/use-disclosure";
-import { matchesSearch } from "@domain";
 
 const MAX_UNSEARCHED_OPTION_COUNT = 10;
 

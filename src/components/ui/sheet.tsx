@@ -2,10 +2,10 @@ import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { mergeClasses } from "@/lib/merge-classes";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
-import { mergeClasses } from "@/lib/merge-classes";
 
 interface SheetProps {
   title: string;

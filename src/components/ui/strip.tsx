@@ -1,9 +1,9 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import type { Tone } from "@/constants/colors";
 import { Icon, type IconGlyph } from "./icon";
 import { Text } from "./text";
-import type { Tone } from "@/constants/colors";
 
 interface StripProps {
   tone: Tone;

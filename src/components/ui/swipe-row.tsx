@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useRef } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { Icon, type IconGlyph } from "./icon";
 import { useAction, type Action } from "@/hooks/use-action";
+import { Icon, type IconGlyph } from "./icon";
 
 export interface SwipeAction {
   icon: IconGlyph;

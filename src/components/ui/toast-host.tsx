@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import type { ToastTone } from "@/lib/toast";
 import { Icon, type IconGlyph } from "./icon";
 import { Text } from "./text";
-import type { ToastTone } from "@/lib/toast";
 
 const TOP_MARGIN = 4;
 

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { VisitRow } from "./visit-row";
 import { QueryRows } from "@/components/templates/query-rows";
 import { Button } from "@/components/ui/button";
 import { SectionCard } from "@/components/ui/card";
 import { EmptyNote } from "@/components/ui/empty-state";
 import { useCustomerVisits } from "@/hooks/visits/use-customer-visits";
 import type { Customer } from "@domain";
+import { VisitRow } from "./visit-row";
 
 export function CustomerVisitsCard({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();

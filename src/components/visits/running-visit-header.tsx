@@ -1,7 +1,6 @@
 import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { VisitFlagBadges } from "./visit-badges";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
@@ -10,6 +9,7 @@ import { useFormatter } from "@/contexts/formatter-context";
 import { useNow } from "@/contexts/time-context";
 import { useDistanceText } from "@/hooks/visits/use-distance-text";
 import type { Visit } from "@domain";
+import { VisitFlagBadges } from "./visit-badges";
 
 export function RunningVisitHeader({ visit }: { visit: Visit }): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,6 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PositionOffer } from "./position-offer";
-import { RunningVisitHeader } from "./running-visit-header";
-import { VisitOrdersCard } from "./visit-orders-card";
 import { ChoiceField } from "@/components/forms/choice-field";
 import { TextField } from "@/components/forms/text-field";
 import { FormTemplate } from "@/components/templates/form-template";
@@ -20,6 +17,9 @@ import { askConfirmation } from "@/lib/confirmation";
 import { isRecordRoute } from "@/lib/record-route";
 import { showToast } from "@/lib/toast";
 import { VISIT_OUTCOMES, type CheckOutFormOutput, type Visit } from "@domain";
+import { PositionOffer } from "./position-offer";
+import { RunningVisitHeader } from "./running-visit-header";
+import { VisitOrdersCard } from "./visit-orders-card";
 
 /** The screen of the user's own visit in progress. */
 export function RunningVisit({ visit }: { visit: Visit }): ReactElement {

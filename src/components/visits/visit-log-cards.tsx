@@ -2,7 +2,6 @@ import IconClipboardText from "@tabler/icons-react-native/IconClipboardText";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { VisitOrdersCard } from "./visit-orders-card";
 import { CardBody, SectionCard } from "@/components/ui/card";
 import { DetailField } from "@/components/ui/detail-field";
 import { useFormatter } from "@/contexts/formatter-context";
@@ -10,6 +9,7 @@ import { useDistanceText } from "@/hooks/visits/use-distance-text";
 import { useVisitOrders } from "@/hooks/visits/use-visit-orders";
 import { formatCoordinates, joinDetails } from "@/lib/format";
 import { getVisitDuration, type Instant, type Visit } from "@domain";
+import { VisitOrdersCard } from "./visit-orders-card";
 
 function LocationCard({ visit }: { visit: Visit }): ReactElement | null {
   const { t } = useTranslation();

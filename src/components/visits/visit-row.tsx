@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { VisitFlagBadges, VisitStatusBadge } from "./visit-badges";
 import { UnsentMark } from "@/components/offline/unsent-mark";
 import { ListRow } from "@/components/ui/list-row";
 import { useActor } from "@/contexts/account-context";
@@ -10,6 +9,7 @@ import { useDistanceText } from "@/hooks/visits/use-distance-text";
 import { useShowVisit } from "@/hooks/visits/use-show-visit";
 import { joinDetails } from "@/lib/format";
 import { getVisitDuration, type Visit } from "@domain";
+import { VisitFlagBadges, VisitStatusBadge } from "./visit-badges";
 
 /** Each `omits…` prop is for a list whose visits all share that value. */
 interface VisitRowProps {

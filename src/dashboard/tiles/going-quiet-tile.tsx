@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import IconZzz from "@tabler/icons-react-native/IconZzz";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Tile } from "../tile";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
@@ -12,6 +11,7 @@ import { useToday } from "@/contexts/time-context";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
 import { useLastOrderText } from "@/hooks/plans/use-last-order-text";
 import { listQuietCustomers, type QuietCustomer } from "@domain";
+import { Tile } from "../tile";
 
 const FIRST_PAGE_SIZE = 3;
 const NEXT_PAGE_SIZE = 10;

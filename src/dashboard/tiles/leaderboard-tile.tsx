@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import IconTrophy from "@tabler/icons-react-native/IconTrophy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Tile } from "../tile";
-import type { DashboardView } from "../use-dashboard-view";
 import { LeaderboardRow } from "@/components/figures/leaderboard-row";
 import { useRepSummaries } from "@/hooks/figures/use-rep-summaries";
 import { useTargets } from "@/hooks/targets/use-targets";
 import { getMonthRange, rankReps } from "@domain";
+import { Tile } from "../tile";
+import type { DashboardView } from "../use-dashboard-view";
 
 const LEADER_COUNT = 5;
 

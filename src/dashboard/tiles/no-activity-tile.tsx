@@ -1,11 +1,11 @@
 import IconSunrise from "@tabler/icons-react-native/IconSunrise";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { DashboardView } from "../use-dashboard-view";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useIsDayEmpty } from "@/hooks/figures/use-is-day-empty";
+import type { DashboardView } from "../use-dashboard-view";
 
 export function NoActivityTile({ figures, isCurrentMonth, teamId }: DashboardView): ReactElement | null {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Tile } from "../tile";
 import { RoundRow } from "@/components/plans/round-row";
 import { QueryRows } from "@/components/templates/query-rows";
 import { useActor } from "@/contexts/account-context";
 import { useRound } from "@/hooks/visits/use-round";
 import { mapQueryState } from "@/lib/query-state";
+import { Tile } from "../tile";
 
 const MAX_ROW_COUNT = 3;
 

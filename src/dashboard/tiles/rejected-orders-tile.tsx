@@ -2,7 +2,6 @@ import IconReceiptOff from "@tabler/icons-react-native/IconReceiptOff";
 import { partition } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Tile } from "../tile";
 import { OrderRow } from "@/components/orders/order-row";
 import { QueryRows } from "@/components/templates/query-rows";
 import { useActor, useCompany } from "@/contexts/account-context";
@@ -10,6 +9,7 @@ import { useToday } from "@/contexts/time-context";
 import { buildRejectedOrdersQuery } from "@/hooks/approvals/queries";
 import { useRecords } from "@/hooks/data/use-records";
 import { addDays, getDayStart } from "@domain";
+import { Tile } from "../tile";
 
 const VISIBLE_DAY_COUNT = 7;
 const FIRST_PAGE_SIZE = 3;

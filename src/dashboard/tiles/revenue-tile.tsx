@@ -5,8 +5,6 @@ import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { Tile } from "../tile";
-import type { DashboardView } from "../use-dashboard-view";
 import { BookedChange } from "@/components/figures/booked-change";
 import { RevenueChart } from "@/components/figures/revenue-chart";
 import { CardBody } from "@/components/ui/card";
@@ -24,6 +22,8 @@ import {
   type DayKey,
   type DayTotals,
 } from "@domain";
+import { Tile } from "../tile";
+import type { DashboardView } from "../use-dashboard-view";
 
 function RevenueByDay({ days, teamId }: { days: DayTotals[]; teamId: string | undefined }): ReactElement {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
-import { Tile } from "../tile";
-import type { DashboardView } from "../use-dashboard-view";
 import { TargetProgress } from "@/components/figures/target-progress";
 import { QueryFallback } from "@/components/templates/query-fallback";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useTargets } from "@/hooks/targets/use-targets";
 import { addMonths, getMonthRange, sumFigures } from "@domain";
+import { Tile } from "../tile";
+import type { DashboardView } from "../use-dashboard-view";
 
 function TargetTile({ month, teamId, figures }: DashboardView): ReactElement {
   const { t } = useTranslation();

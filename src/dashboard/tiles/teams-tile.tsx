@@ -3,14 +3,14 @@ import IconUsersGroup from "@tabler/icons-react-native/IconUsersGroup";
 import { orderBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Tile } from "../tile";
-import type { DashboardView } from "../use-dashboard-view";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useTeams } from "@/hooks/use-teams";
 import { joinDetails } from "@/lib/format";
 import { countBookedOrders, getBookedAmount, getMonthRange, sumFigures } from "@domain";
+import { Tile } from "../tile";
+import type { DashboardView } from "../use-dashboard-view";
 
 export function TeamsTile({
   figures: { data: figures },

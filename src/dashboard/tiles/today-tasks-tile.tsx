@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import IconChecklist from "@tabler/icons-react-native/IconChecklist";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Tile } from "../tile";
 import { TaskRow } from "@/components/tasks/task-row";
 import { QueryRows } from "@/components/templates/query-rows";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useDueTasks } from "@/hooks/tasks/use-task-list";
 import { useTaskTicks } from "@/hooks/tasks/use-task-ticks";
 import { mapQueryState } from "@/lib/query-state";
+import { Tile } from "../tile";
 
 const MAX_ROW_COUNT = 5;
 

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { DashboardView } from "../use-dashboard-view";
 import { FigureCardPair, type FigureCardProps } from "@/components/figures/figure-card-pair";
 import { QueryFallback } from "@/components/templates/query-fallback";
 import { Card } from "@/components/ui/card";
@@ -16,6 +15,7 @@ import {
   sumFigures,
   type DayRange,
 } from "@domain";
+import type { DashboardView } from "../use-dashboard-view";
 
 function useAwaitingCard(teamId: string | undefined): FigureCardProps {
   const { t } = useTranslation();

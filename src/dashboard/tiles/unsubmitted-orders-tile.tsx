@@ -3,7 +3,6 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconSend from "@tabler/icons-react-native/IconSend";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Tile } from "../tile";
 import { OrderRow } from "@/components/orders/order-row";
 import { Button } from "@/components/ui/button";
 import { CardBody } from "@/components/ui/card";
@@ -16,6 +15,7 @@ import { submitDraft } from "@/hooks/orders/submit-draft";
 import { useUnfinishedOrders } from "@/hooks/orders/use-unfinished-orders";
 import { processOrders, type ItemOutcome, type ItemResult } from "@/lib/bulk-results";
 import type { Order } from "@domain";
+import { Tile } from "../tile";
 
 const SUBMIT_CONCURRENCY = 4;
 

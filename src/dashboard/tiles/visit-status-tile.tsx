@@ -3,8 +3,6 @@ import IconRoute from "@tabler/icons-react-native/IconRoute";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { Tile } from "../tile";
-import type { DashboardView } from "../use-dashboard-view";
 import { VisitStatusBar, VisitStatusLegend } from "@/components/figures/visit-status-bar";
 import { QueryFallback } from "@/components/templates/query-fallback";
 import { Button } from "@/components/ui/button";
@@ -12,6 +10,8 @@ import { EmptyNote } from "@/components/ui/empty-state";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useToday } from "@/contexts/time-context";
 import { countVisits, getMonthRange, sumFigures } from "@domain";
+import { Tile } from "../tile";
+import type { DashboardView } from "../use-dashboard-view";
 
 /** Today's visits, or those of the whole month when an earlier one is shown. */
 export function VisitStatusTile({ figures, month, isCurrentMonth, teamId }: DashboardView): ReactElement {

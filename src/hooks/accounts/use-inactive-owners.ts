@@ -1,10 +1,10 @@
 import { chunk } from "es-toolkit";
-import { canSupervise, getScopeFilters, MAX_IN_VALUE_COUNT } from "@domain";
 import { useActor } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { useFetchedData } from "@/hooks/data/use-fetched-data";
 import { useWorkingSet } from "@/hooks/data/use-working-set";
 import type { QueryState } from "@/lib/query-state";
+import { canSupervise, getScopeFilters, MAX_IN_VALUE_COUNT } from "@domain";
 
 export interface InactiveOwner {
   id: string;

@@ -1,6 +1,6 @@
-import { useAwaitingFigures } from "./use-awaiting-figures";
 import { useActor } from "@/contexts/account-context";
 import { sumFigures } from "@domain";
+import { useAwaitingFigures } from "./use-awaiting-figures";
 
 /** The number of orders that the user can decide, which excludes a manager's own. */
 export function useApprovalCount(): number {

@@ -1,11 +1,11 @@
 import { sortBy, sumBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import type { Order } from "@domain";
 import { useFormatter } from "@/contexts/formatter-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { processOrders, type ItemOutcome, type ItemResult } from "@/lib/bulk-results";
 import { askConfirmation } from "@/lib/confirmation";
 import { joinDetails } from "@/lib/format";
+import type { Order } from "@domain";
 
 const APPROVAL_CONCURRENCY = 6;
 

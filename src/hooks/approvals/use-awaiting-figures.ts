@@ -1,6 +1,3 @@
-import { useRecords } from "../data/use-records";
-import { useFigures } from "../figures/use-figures";
-import { buildApprovalQueueQuery } from "./queries";
 import { useActor } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
 import {
@@ -12,6 +9,9 @@ import {
   type Figures,
   type Scope,
 } from "@domain";
+import { useRecords } from "../data/use-records";
+import { useFigures } from "../figures/use-figures";
+import { buildApprovalQueueQuery } from "./queries";
 
 /**
  * The figures of every day since the oldest undecided order, for a supervisor. Their awaiting measures give

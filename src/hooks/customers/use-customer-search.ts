@@ -1,7 +1,4 @@
 import { useDeferredValue, useMemo } from "react";
-import { PAGE_SIZE, useRecords } from "../data/use-records";
-import { useWorkingSet } from "../data/use-working-set";
-import { useDebouncedValue } from "../use-debounced-value";
 import { useActor } from "@/contexts/account-context";
 import type { QueryState } from "@/lib/query-state";
 import {
@@ -12,6 +9,9 @@ import {
   type Customer,
   type RecordQuery,
 } from "@domain";
+import { PAGE_SIZE, useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
+import { useDebouncedValue } from "../use-debounced-value";
 
 const SERVER_SEARCH_DELAY_MS = 300;
 

@@ -1,6 +1,6 @@
-import { useRecord } from "../data/use-record";
 import { mapQueryState, type QueryState } from "@/lib/query-state";
 import type { Customer } from "@domain";
+import { useRecord } from "../data/use-record";
 
 /** Like `useRecord`, but a soft-deleted customer counts as missing. */
 export function useCustomer(id: string | null | undefined): QueryState<Customer | null> {

@@ -1,12 +1,12 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useWorkspace } from "@/contexts/workspace-context";
+import { getPhoneKey, normalizePhone, type CallableInput, type Customer, type CustomerFields } from "@domain";
 import { useNetworkStatus } from "../data/use-network-status";
 import { useWorkingSet } from "../data/use-working-set";
 import { useDebouncedValue } from "../use-debounced-value";
 import { usePersonName } from "../use-people";
-import { useWorkspace } from "@/contexts/workspace-context";
-import { getPhoneKey, normalizePhone, type CallableInput, type Customer, type CustomerFields } from "@domain";
 
 const TYPING_DELAY_MS = 400;
 

@@ -1,8 +1,8 @@
 import { useQuery, type QueryKey } from "@tanstack/react-query";
-import { useLiveState } from "./use-live-state";
 import type { QueryState } from "@/lib/query-state";
 import { CONNECTING, LIVE, type ListenerState } from "@/offline/listen-with-retry";
 import { VIEWED_SEGMENT } from "@/offline/record-cache";
+import { useLiveState } from "./use-live-state";
 
 /** Data that cannot be listened to. It is fetched again after every callable, reconnection and foregrounding. */
 export function useFetchedData<Data>(

@@ -1,11 +1,11 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { useCachedResult } from "./use-cached-result";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { CONNECTING, LIVE, type ListenerState } from "@/offline/listen-with-retry";
 import { getLiveQueryHash, getLiveQueryKey, type LiveQuery } from "@/offline/live-queries";
 import type { CachedResult } from "@/offline/record-cache";
 import type { Collection } from "@domain";
+import { useCachedResult } from "./use-cached-result";
 
 interface LiveQueryState<C extends Collection> {
   result: CachedResult<C> | undefined;

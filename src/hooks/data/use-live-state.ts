@@ -1,7 +1,7 @@
-import { useNetworkStatus } from "./use-network-status";
 import { ConnectionError } from "@/lib/errors";
 import type { QueryState } from "@/lib/query-state";
 import type { ListenerState } from "@/offline/listen-with-retry";
+import { useNetworkStatus } from "./use-network-status";
 
 function getStatusWithoutData(
   { phase, error }: ListenerState,

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useFetchedData } from "./use-fetched-data";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { QueryState } from "@/lib/query-state";
 import { SECOND_MS, type Collection, type RecordQuery } from "@domain";
+import { useFetchedData } from "./use-fetched-data";
 
 /** Each count is billed, so the changes to a list within this time share one. */
 const RECOUNT_DELAY_MS = 5 * SECOND_MS;

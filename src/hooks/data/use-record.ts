@@ -1,11 +1,11 @@
-import { useStableValue } from "../use-stable-value";
-import { useLiveQuery } from "./use-live-query";
-import { useLiveState } from "./use-live-state";
-import { usePendingUpdates } from "./use-outbox";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { QueryState } from "@/lib/query-state";
 import type { LiveQuery } from "@/offline/live-queries";
 import { idSchema, type Collection, type Records } from "@domain";
+import { useStableValue } from "../use-stable-value";
+import { useLiveQuery } from "./use-live-query";
+import { useLiveState } from "./use-live-state";
+import { usePendingUpdates } from "./use-outbox";
 
 /**
  * One live record, with unsent changes applied. The data is null when `requestedId` is absent or malformed,

@@ -1,11 +1,11 @@
 import { useMemo } from "react";
+import { useWorkspace } from "@/contexts/workspace-context";
+import type { QueryState } from "@/lib/query-state";
+import { mergeRecords, type Collection, type RecordQuery, type Records } from "@domain";
 import { useStableValue } from "../use-stable-value";
 import { useLiveQuery } from "./use-live-query";
 import { useLiveState } from "./use-live-state";
 import { usePendingUpdates } from "./use-outbox";
-import { useWorkspace } from "@/contexts/workspace-context";
-import type { QueryState } from "@/lib/query-state";
-import { mergeRecords, type Collection, type RecordQuery, type Records } from "@domain";
 
 export const PAGE_SIZE = 30;
 

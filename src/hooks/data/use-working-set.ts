@@ -1,8 +1,5 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { useCachedResult } from "./use-cached-result";
-import { useLiveState } from "./use-live-state";
-import { usePendingUpdates } from "./use-outbox";
 import { useActor } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
 import { useWorkspace } from "@/contexts/workspace-context";
@@ -16,6 +13,9 @@ import {
   type PartName,
 } from "@/offline/working-set-parts";
 import { mergeRecords, type Records } from "@domain";
+import { useCachedResult } from "./use-cached-result";
+import { useLiveState } from "./use-live-state";
+import { usePendingUpdates } from "./use-outbox";
 
 /** One part of the working set, with unsent changes applied. It costs no reads and works offline. */
 export function useWorkingSet<Name extends PartName>(

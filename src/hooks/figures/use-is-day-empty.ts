@@ -1,10 +1,10 @@
+import { useActor, useCompany } from "@/contexts/account-context";
+import { useToday } from "@/contexts/time-context";
+import { findLastActivityTime, getDayStart, type Figures, type Instant, type Scope } from "@domain";
 import { useOutboxEntries } from "../data/use-outbox";
 import { useRecords } from "../data/use-records";
 import { useWorkingSet } from "../data/use-working-set";
 import { buildLatestActivityQuery } from "./queries";
-import { useActor, useCompany } from "@/contexts/account-context";
-import { useToday } from "@/contexts/time-context";
-import { findLastActivityTime, getDayStart, type Figures, type Instant, type Scope } from "@domain";
 
 /** Work that has no activity event yet: unsent changes, drafts, and a check-in that has just been sent. */
 function useHasLocalActivity(since: Instant): boolean {

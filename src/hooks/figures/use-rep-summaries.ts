@@ -1,6 +1,6 @@
-import { useAssignablePeople } from "../use-people";
 import { mapQueryState, type QueryState } from "@/lib/query-state";
 import { summarizeReps, type DayRange, type Figures, type Profile, type RepSummary } from "@domain";
+import { useAssignablePeople } from "../use-people";
 
 /** The active reps whom the user supervises, by name. `teamId` narrows them to one team. */
 function useActiveReps(teamId?: string): Profile[] {

@@ -1,5 +1,5 @@
-import type { Scope } from "@domain";
 import { useActor, useCompany } from "@/contexts/account-context";
+import type { Scope } from "@domain";
 import { usePersonName } from "../use-people";
 import { useTeamName } from "../use-teams";
 

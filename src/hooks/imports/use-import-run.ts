@@ -1,6 +1,5 @@
 import { differenceBy } from "es-toolkit";
 import { useEffect, useState } from "react";
-import type { ImportFile } from "./use-import-file";
 import { BULK_REQUEST_TIMEOUT_MS } from "@/api/request";
 import { useWorkspace } from "@/contexts/workspace-context";
 import {
@@ -16,6 +15,7 @@ import {
   type ImportTransport,
   type RowOutcome,
 } from "@domain";
+import type { ImportFile } from "./use-import-file";
 
 const INITIAL_DEFAULTS: Record<ImportKind, ImportDefaults> = {
   products: {},

@@ -1,5 +1,5 @@
-import { PAGE_SIZE } from "../data/use-records";
 import { BLOCKED_ORDERS_QUERY, QUEUED_ORDERS_QUERY, type RecordQuery } from "@domain";
+import { PAGE_SIZE } from "../data/use-records";
 
 const ORDER_EVENTS_PAGE_SIZE = 6;
 

@@ -1,6 +1,6 @@
-import { useRecordCount } from "../data/use-record-count";
 import { combineQueryStates, type QueryState } from "@/lib/query-state";
 import { FAILED_ORDERS_QUERY, HELD_ORDERS_QUERY } from "@domain";
+import { useRecordCount } from "../data/use-record-count";
 
 export interface BlockedOrderCounts {
   failedCount: number;

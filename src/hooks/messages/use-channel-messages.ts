@@ -1,11 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo } from "react";
 import { AppState } from "react-native";
-import { PAGE_SIZE, useRecords } from "../data/use-records";
-import { useMarkRead } from "./use-mark-read";
 import { useCompany } from "@/contexts/account-context";
 import type { QueryState } from "@/lib/query-state";
 import { buildChannelQuery, buildMessageTimeline, type TimelineMessage } from "@domain";
+import { PAGE_SIZE, useRecords } from "../data/use-records";
+import { useMarkRead } from "./use-mark-read";
 
 /** The live, paged messages of a channel, newest first. They are marked as read while the screen is in view. */
 export function useChannelMessages(channelId: string): QueryState<TimelineMessage[]> {

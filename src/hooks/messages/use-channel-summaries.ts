@@ -1,12 +1,12 @@
 import { queryOptions, useQueries } from "@tanstack/react-query";
 import { compact } from "es-toolkit";
 import { useStore } from "zustand";
-import { useChannels, type Channel } from "./use-channels";
-import { useLastMessages, type LastMessage } from "./use-last-messages";
 import { useActor } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { combineQueryStates, type QueryState } from "@/lib/query-state";
 import { buildUnreadQuery, hasUnreadMessages, MINUTE_MS, type Message } from "@domain";
+import { useChannels, type Channel } from "./use-channels";
+import { useLastMessages, type LastMessage } from "./use-last-messages";
 
 export interface ChannelSummary extends Channel {
   lastMessage: LastMessage;

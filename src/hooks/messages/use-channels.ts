@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { useWorkingSet } from "../data/use-working-set";
-import { useTeamName, useTeams } from "../use-teams";
 import { useActor } from "@/contexts/account-context";
 import { mapQueryState, type QueryState } from "@/lib/query-state";
 import { COMPANY_CHANNEL, listChannelIds } from "@domain";
+import { useWorkingSet } from "../data/use-working-set";
+import { useTeamName, useTeams } from "../use-teams";
 
 export interface Channel {
   id: string;

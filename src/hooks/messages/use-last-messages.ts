@@ -1,14 +1,14 @@
 import { queryOptions, skipToken, useQueries } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { useLiveState } from "../data/use-live-state";
-import { useStableValue } from "../use-stable-value";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { QueryState } from "@/lib/query-state";
 import { CONNECTING, LIVE } from "@/offline/listen-with-retry";
 import { getLiveQueryHash, getLiveQueryKey } from "@/offline/live-queries";
 import type { CachedResult } from "@/offline/record-cache";
 import { buildChannelQuery, type Message } from "@domain";
+import { useLiveState } from "../data/use-live-state";
+import { useStableValue } from "../use-stable-value";
 
 /** Null for an empty channel; undefined until it has been fetched. */
 export type LastMessage = Message | null | undefined;

@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
-import { useUnsavedValue } from "../use-unsaved-value";
 import { useActor } from "@/contexts/account-context";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { getErrorMessage } from "@/lib/error-message";
 import { isExpectedError } from "@/lib/errors";
 import { EMPTY_MESSAGE_DRAFT, getSendAttempt, removeSentText, type Message } from "@domain";
+import { useUnsavedValue } from "../use-unsaved-value";
 
 interface MessageComposer {
   text: string;

@@ -1,5 +1,3 @@
-import { PAGE_SIZE, useRecords } from "../data/use-records";
-import { useWorkingSet } from "../data/use-working-set";
 import { useActor } from "@/contexts/account-context";
 import { mapQueryState, needsLocalFallback, type QueryState } from "@/lib/query-state";
 import {
@@ -11,6 +9,8 @@ import {
   type OrderStatus,
   type RecordQuery,
 } from "@domain";
+import { PAGE_SIZE, useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
 
 interface OrderCriteria {
   status?: OrderStatus;

@@ -1,9 +1,9 @@
+import { combineQueryStates, type QueryState } from "@/lib/query-state";
+import { buildRepeatLines, repriceLines, type Order, type Repricing } from "@domain";
 import { useCustomer } from "../customers/use-customer";
 import { useInitialData } from "../data/use-initial-data";
 import { useRecord } from "../data/use-record";
 import { useProductIndex } from "../use-product-index";
-import { combineQueryStates, type QueryState } from "@/lib/query-state";
-import { buildRepeatLines, repriceLines, type Order, type Repricing } from "@domain";
 
 /** What an order form starts from. At most one field is set; with none, the form is empty. */
 export type OrderFormParams = {

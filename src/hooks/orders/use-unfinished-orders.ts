@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
-import type { OrderFormParams } from "./use-order-source";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { OrderFormValues } from "@domain";
+import type { OrderFormParams } from "./use-order-source";
 
 const FORM_KEY_PREFIX = "order/";
 

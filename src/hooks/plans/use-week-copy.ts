@@ -1,9 +1,4 @@
 import { chunk, difference, uniq } from "es-toolkit";
-import { useFetchedData } from "../data/use-fetched-data";
-import { useWorkingSet } from "../data/use-working-set";
-import { useAssignablePeople } from "../use-people";
-import { usePlanActions } from "./use-plan-actions";
-import { useVisitCalendar } from "./use-visit-calendar";
 import { useActor } from "@/contexts/account-context";
 import { useToday } from "@/contexts/time-context";
 import { useWorkspace } from "@/contexts/workspace-context";
@@ -22,6 +17,11 @@ import {
   type RecordQuery,
   type ScheduledPlan,
 } from "@domain";
+import { useFetchedData } from "../data/use-fetched-data";
+import { useWorkingSet } from "../data/use-working-set";
+import { useAssignablePeople } from "../use-people";
+import { usePlanActions } from "./use-plan-actions";
+import { useVisitCalendar } from "./use-visit-calendar";
 
 function buildCustomersQuery(actor: Actor, ids: string[]): RecordQuery<"customers"> {
   return { collection: "customers", filters: [...getScopeFilters("customers", actor), ["id", "in", ids]] };

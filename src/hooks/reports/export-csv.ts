@@ -1,7 +1,4 @@
 import { sortBy } from "es-toolkit";
-import { fetchPages, type RecordReader } from "./fetch-pages";
-import { fetchReport, type SummaryRequest } from "./fetch-report";
-import { buildActivityQuery, buildOrdersQuery, buildVisitsQuery } from "./queries";
 import type { reports } from "@/locales/en/reports";
 import {
   ACTIVITY_CSV_TABLE,
@@ -19,6 +16,9 @@ import {
   type RecordQuery,
   type Records,
 } from "@domain";
+import { fetchPages, type RecordReader } from "./fetch-pages";
+import { fetchReport, type SummaryRequest } from "./fetch-report";
+import { buildActivityQuery, buildOrdersQuery, buildVisitsQuery } from "./queries";
 
 export const EXPORT_KINDS = ["summary", "orders", "visits", "activity"] as const;
 export type ExportKind = (typeof EXPORT_KINDS)[number];

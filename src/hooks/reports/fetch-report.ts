@@ -1,8 +1,4 @@
 import { chunk, countBy } from "es-toolkit";
-import { buildFiguresQuery } from "../figures/queries";
-import { buildTargetsQuery } from "../targets/queries";
-import type { RecordReader } from "./fetch-pages";
-import { buildOverdueTasksQuery, type ReportRequest } from "./queries";
 import {
   addFilters,
   buildReport,
@@ -14,6 +10,10 @@ import {
   type RecordQuery,
   type Report,
 } from "@domain";
+import { buildFiguresQuery } from "../figures/queries";
+import { buildTargetsQuery } from "../targets/queries";
+import type { RecordReader } from "./fetch-pages";
+import { buildOverdueTasksQuery, type ReportRequest } from "./queries";
 
 const CONCURRENT_REQUEST_COUNT = 20;
 

@@ -1,6 +1,12 @@
-import { getDeviceDecimalSeparator } from "@/lib/i18n";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useCompany } from "@/contexts/account-context";
+import { useServices } from "@/contexts/services-context";
+import { useWorkspace } from "@/contexts/workspace-context";
+import { ConnectionError } from "@/lib/errors";
+import { getDeviceDecimalSeparator } from "@/lib/i18n";
+import { showToast } from "@/lib/toast";
+import type { ReportFilter } from "@domain";
 import { useNetworkStatus } from "../data/use-network-status";
 import { useWorkingSet } from "../data/use-working-set";
 import { useScopeName } from "../figures/use-scope-name";
@@ -15,12 +21,6 @@ import {
   type ExportProgress,
 } from "./export-csv";
 import { useReportRequest } from "./use-report-request";
-import { useCompany } from "@/contexts/account-context";
-import { useServices } from "@/contexts/services-context";
-import { useWorkspace } from "@/contexts/workspace-context";
-import { ConnectionError } from "@/lib/errors";
-import { showToast } from "@/lib/toast";
-import type { ReportFilter } from "@domain";
 
 /** File systems limit a name to 255 bytes. */
 const MAX_SCOPE_NAME_LENGTH = 40;

@@ -1,12 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo, useRef } from "react";
-import { useFetchedData } from "../data/use-fetched-data";
-import { useWorkingSet } from "../data/use-working-set";
-import { useFigures } from "../figures/use-figures";
-import { useTargets } from "../targets/use-targets";
-import { useStableValue } from "../use-stable-value";
-import { fetchOverdueTaskCounts } from "./fetch-report";
-import { useReportRequest } from "./use-report-request";
 import { useActor } from "@/contexts/account-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import { combineQueryStates, type QueryState } from "@/lib/query-state";
@@ -20,6 +13,13 @@ import {
   type Report,
   type ReportFilter,
 } from "@domain";
+import { useFetchedData } from "../data/use-fetched-data";
+import { useWorkingSet } from "../data/use-working-set";
+import { useFigures } from "../figures/use-figures";
+import { useTargets } from "../targets/use-targets";
+import { useStableValue } from "../use-stable-value";
+import { fetchOverdueTaskCounts } from "./fetch-report";
+import { useReportRequest } from "./use-report-request";
 
 /** Fetched again whenever the screen regains focus. */
 function useOverdueTaskCounts(

@@ -1,4 +1,5 @@
 import { sortBy } from "es-toolkit";
+import { combineQueryStates, type QueryState } from "@/lib/query-state";
 import {
   foldText,
   getTargetAmounts,
@@ -7,7 +8,6 @@ import {
   type Profile,
   type TargetAmounts,
 } from "@domain";
-import { combineQueryStates, type QueryState } from "@/lib/query-state";
 import { useWorkingSet } from "../data/use-working-set";
 import { useTargets } from "./use-targets";
 

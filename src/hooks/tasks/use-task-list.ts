@@ -1,8 +1,4 @@
 import { useMemo } from "react";
-import { usePendingUpdates } from "../data/use-outbox";
-import { useTotalCount } from "../data/use-record-count";
-import { PAGE_SIZE, useRecords } from "../data/use-records";
-import { useWorkingSet } from "../data/use-working-set";
 import { useActor, useCompany } from "@/contexts/account-context";
 import { useNow, useToday } from "@/contexts/time-context";
 import { mapQueryState, needsLocalFallback, type QueryState } from "@/lib/query-state";
@@ -19,6 +15,10 @@ import {
   type Task,
   type TaskListName,
 } from "@domain";
+import { usePendingUpdates } from "../data/use-outbox";
+import { useTotalCount } from "../data/use-record-count";
+import { PAGE_SIZE, useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
 
 function useTodayInterval(): Interval {
   const today = useToday();

@@ -1,13 +1,13 @@
 import { difference, xor } from "es-toolkit";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
-import { useAction } from "../use-action";
-import { useUnsavedValue } from "../use-unsaved-value";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import type { RecordEditor } from "@/offline/record-editor";
 import { createSerialQueue } from "@/offline/serial-queue";
 import { SECOND_MS, TASK_COMPLETION_MOVES } from "@domain";
+import { useAction } from "../use-action";
+import { useUnsavedValue } from "../use-unsaved-value";
 
 const UNDO_TIMEOUT_MS = 4 * SECOND_MS;
 const NO_TASK_IDS: string[] = [];

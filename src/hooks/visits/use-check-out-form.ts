@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { debounce } from "es-toolkit";
 import { useEffect, useMemo } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-import { useUnsavedForm } from "../use-unsaved-form";
 import { useServices } from "@/contexts/services-context";
 import { useWorkspace } from "@/contexts/workspace-context";
 import {
@@ -13,6 +12,7 @@ import {
   type CheckOutFormValues,
   type Visit,
 } from "@domain";
+import { useUnsavedForm } from "../use-unsaved-form";
 
 const NOTES_SAVE_DELAY_MS = 5 * SECOND_MS;
 

@@ -1,7 +1,7 @@
 import { orderBy } from "es-toolkit";
-import { getScopeFilters, type Visit } from "@domain";
 import { useActor } from "@/contexts/account-context";
 import { mapQueryState, needsLocalFallback, type QueryState } from "@/lib/query-state";
+import { getScopeFilters, type Visit } from "@domain";
 import { useRecords } from "../data/use-records";
 import { useWorkingSet } from "../data/use-working-set";
 

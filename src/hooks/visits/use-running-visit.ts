@@ -1,6 +1,6 @@
 import { maxBy } from "es-toolkit";
-import { useWorkingSet } from "../data/use-working-set";
 import type { Visit } from "@domain";
+import { useWorkingSet } from "../data/use-working-set";
 
 /** The user's visit in progress. After check-ins on two phones, the later one. */
 export function useRunningVisit(): Visit | undefined {

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { useServices } from "@/contexts/services-context";
+import { askConfirmation } from "@/lib/confirmation";
+import { isPlanned, type Customer, type Visit } from "@domain";
 import { useRound } from "./use-round";
 import { useRunningVisit } from "./use-running-visit";
 import { useShowVisit } from "./use-show-visit";
 import { useVisitActions } from "./use-visit-actions";
-import { useServices } from "@/contexts/services-context";
-import { askConfirmation } from "@/lib/confirmation";
-import { isPlanned, type Customer, type Visit } from "@domain";
 
 /** Returns a function that checks in at a customer, on today's plan if there is one, and shows the visit. */
 export function useStartVisit(): (customer: Customer) => Promise<void> {

@@ -1,6 +1,6 @@
+import type { Customer, Visit } from "@domain";
 import { useCustomer } from "../customers/use-customer";
 import { useWorkingSet } from "../data/use-working-set";
-import type { Customer, Visit } from "@domain";
 
 /** The visit's customer, at no read when it is the user's own. Undefined while loading, null when unavailable. */
 export function useVisitCustomer({ customer_id }: Visit): Customer | null | undefined {

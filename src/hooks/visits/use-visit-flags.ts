@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
-import { pendingFixStore } from "./use-visit-actions";
 import { listVisitFlags, type Visit, type VisitFlag } from "@domain";
+import { pendingFixStore } from "./use-visit-actions";
 
 /** The visit's flags, with "locating" in place of "no_location" while this phone awaits the fix. */
 export function useVisitFlags(visit: Visit): (VisitFlag | "locating")[] {

@@ -1,8 +1,8 @@
 import { sortBy, unionBy } from "es-toolkit";
-import { PAGE_SIZE, useRecords } from "../data/use-records";
-import { useWorkingSet } from "../data/use-working-set";
 import { useActor } from "@/contexts/account-context";
 import { getScopeFilters, type Order, type Visit } from "@domain";
+import { PAGE_SIZE, useRecords } from "../data/use-records";
+import { useWorkingSet } from "../data/use-working-set";
 
 /** The orders taken during `visit`, oldest first. The user's drafts need no connection. */
 export function useVisitOrders({ id, rep_id }: Visit): Order[] {

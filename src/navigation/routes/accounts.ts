@@ -1,4 +1,3 @@
-import type { RouteTable } from "../types";
 import { DeletionRequestListScreen } from "@/screens/accounts/deletion-request-list-screen";
 import { HandoverScreen } from "@/screens/accounts/handover-screen";
 import { TeamListScreen } from "@/screens/accounts/team-list-screen";
@@ -9,6 +8,7 @@ import { UserScreen } from "@/screens/accounts/user-screen";
 import { AdminScreen } from "@/screens/admin/admin-screen";
 import { CompanyScreen } from "@/screens/admin/company-screen";
 import { SUPERVISOR_ROLES, type Role } from "@domain";
+import type { RouteTable } from "../types";
 
 export type AccountParams = {
   Admin: undefined;

@@ -1,7 +1,7 @@
-import type { RouteTable } from "../types";
 import { PasswordLinkScreen } from "@/screens/auth/password-link-screen";
 import { SetPasswordScreen } from "@/screens/auth/set-password-screen";
 import { SignInScreen } from "@/screens/auth/sign-in-screen";
+import type { RouteTable } from "../types";
 
 export type AuthParams = {
   SignIn: { email?: string } | undefined;

@@ -1,6 +1,6 @@
-import type { RouteTable } from "../types";
 import { OutboxScreen } from "@/screens/offline/outbox-screen";
 import { ProfileScreen } from "@/screens/profile/profile-screen";
+import type { RouteTable } from "../types";
 
 export type GeneralParams = { Outbox: undefined; Profile: undefined };
 

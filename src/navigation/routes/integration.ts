@@ -1,5 +1,5 @@
-import type { RouteTable } from "../types";
 import { IntegrationLogScreen } from "@/screens/integration/integration-log-screen";
+import type { RouteTable } from "../types";
 
 export type IntegrationParams = { IntegrationLog: undefined };
 

@@ -1,5 +1,5 @@
-import type { RouteTable } from "../types";
 import { ChannelScreen } from "@/screens/messages/channel-screen";
+import type { RouteTable } from "../types";
 
 export type MessageParams = { Channel: { id: string } };
 

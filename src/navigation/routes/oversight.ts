@@ -1,4 +1,3 @@
-import type { RouteTable } from "../types";
 import type { FigureParams } from "@/hooks/figures/figure-records";
 import { ApprovalListScreen } from "@/screens/approvals/approval-list-screen";
 import { FigureOrdersScreen } from "@/screens/figures/figure-orders-screen";
@@ -8,6 +7,7 @@ import { RepVisitsScreen } from "@/screens/figures/rep-visits-screen";
 import { withFigureParams } from "@/screens/figures/with-figure-params";
 import { TargetsScreen } from "@/screens/targets/targets-screen";
 import { SUPERVISOR_ROLES } from "@domain";
+import type { RouteTable } from "../types";
 
 export type OversightParams = {
   Approvals: { teamId?: string } | undefined;

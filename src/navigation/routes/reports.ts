@@ -1,8 +1,8 @@
-import type { RouteTable } from "../types";
 import { withFigureParams } from "@/screens/figures/with-figure-params";
 import { ActivityLogScreen } from "@/screens/reports/activity-log-screen";
 import { FlaggedVisitsScreen } from "@/screens/reports/flagged-visits-screen";
 import { SUPERVISOR_ROLES, type ReportFilter, type ReportFlag } from "@domain";
+import type { RouteTable } from "../types";
 
 export type ReportParams = {
   ActivityLog: ReportFilter;

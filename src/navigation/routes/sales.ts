@@ -1,9 +1,9 @@
-import type { RouteTable } from "../types";
 import type { OrderFormParams } from "@/hooks/orders/use-order-source";
 import { CustomerFormScreen } from "@/screens/customers/customer-form-screen";
 import { CustomerScreen } from "@/screens/customers/customer-screen";
 import { OrderFormScreen } from "@/screens/orders/order-form-screen";
 import { OrderScreen } from "@/screens/orders/order-screen";
+import type { RouteTable } from "../types";
 
 export type SalesParams = {
   /** `endedVisitId` is the visit that has just been ended, for which the screen offers the next steps. */

@@ -1,6 +1,6 @@
-import type { RouteTable } from "../types";
 import { TaskFormScreen } from "@/screens/tasks/task-form-screen";
 import { TaskScreen } from "@/screens/tasks/task-screen";
+import type { RouteTable } from "../types";
 
 export type TaskParams = {
   Task: { id: string };

@@ -1,7 +1,7 @@
-import type { RouteTable } from "../types";
 import { AgendaScreen } from "@/screens/plans/agenda-screen";
 import { VisitPlanFormScreen } from "@/screens/plans/visit-plan-form-screen";
 import { VisitScreen } from "@/screens/visits/visit-screen";
+import type { RouteTable } from "../types";
 
 export type VisitParams = {
   Visit: { id: string };

@@ -1,6 +1,6 @@
 import type { FunctionComponent } from "react";
-import { NotFoundScreen } from "../not-found-screen";
 import { figureParamsSchema, type FigureParams } from "@/hooks/figures/figure-records";
+import { NotFoundScreen } from "../not-found-screen";
 
 /** Passes the route's params to `FigureScreen` as props. A link with malformed params shows "Not found". */
 export function withFigureParams(

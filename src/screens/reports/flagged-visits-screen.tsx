@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
-import { NotFoundScreen } from "../not-found-screen";
 import { FilterCaption } from "@/components/reports/filter-caption";
 import { ListTemplate } from "@/components/templates/list-template";
 import { Text } from "@/components/ui/text";
@@ -24,6 +23,7 @@ import {
   type ReportFilter,
   type ReportFlag,
 } from "@domain";
+import { NotFoundScreen } from "../not-found-screen";
 
 const paramsSchema = figureParamsSchema.extend({ flag: z.enum(REPORT_FLAGS) });
 

@@ -1,6 +1,6 @@
+import { COMPANY_CHANNEL, COMPANY_ID } from "@domain";
 import { setUpTestServer } from "../../support/jest-server";
 import { buildCustomer, buildOrder } from "../../support/records";
-import { COMPANY_CHANNEL, COMPANY_ID } from "@domain";
 
 const server = setUpTestServer();
 

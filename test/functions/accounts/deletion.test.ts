@@ -1,10 +1,10 @@
 import { WriteBatch } from "firebase-admin/firestore";
+import { getDayKey } from "@domain";
 import { completeDeletionRequest } from "../../../functions/src/accounts/deletion-requests";
 import { buildCallContext } from "../../support/callable-table";
 import { setUpTestServer } from "../../support/jest-server";
 import { buildCustomer, buildOrder, buildTask, buildVisit } from "../../support/records";
 import { waitUntil } from "../../support/wait-until";
-import { getDayKey } from "@domain";
 
 const server = setUpTestServer();
 

@@ -1,11 +1,11 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
+import { COMPANY_ID } from "@domain";
 import { createFirstAdmin } from "../../../functions/src/accounts/first-admin";
 import { clearEmulators } from "../../emulator/admin";
 import { PROJECT_ID } from "../../emulator/suite";
 import { setUpTestServer } from "../../support/jest-server";
 import { buildProfile } from "../../support/records";
-import { COMPANY_ID } from "@domain";
 
 const server = setUpTestServer();
 

@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from "@domain";
 import { InternalSystem } from "../../../dev/internal-system/server";
 import { DEV_OUTBOUND_SECRET, getDevIntegrationSettings } from "../../../dev/internal-system/settings";
 import { pushOrderOnApproval } from "../../../functions/src/integration/push-order";
@@ -5,7 +6,6 @@ import { SYNC_FIELDS } from "../../support/approved-orders";
 import { captureWrite } from "../../support/record-writes";
 import { buildCustomer, buildLine, buildProduct, buildProfile } from "../../support/records";
 import { APPROVAL_TIME, setUpIntegration } from "./support";
-import { HOUR_MS, MINUTE_MS } from "@domain";
 
 const { server, link, context, insertOrder, getOrder, runSweep } = setUpIntegration();
 

@@ -1,7 +1,7 @@
+import { HOUR_MS } from "@domain";
 import { SYNC_FIELDS } from "../../support/approved-orders";
 import { testCallableAccess } from "../../support/callable-table";
 import { APPROVAL_TIME, setUpIntegration } from "./support";
-import { HOUR_MS } from "@domain";
 
 const { server, link, context, insertOrder, getOrder, runSweep, callHandler } = setUpIntegration();
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@domain";
 import { InternalSystem } from "../../../dev/internal-system/server";
 import { getDevIntegrationSettings } from "../../../dev/internal-system/settings";
 import { integrationHandlers } from "../../../functions/src/integration/handlers";
@@ -6,7 +7,6 @@ import { buildApprovedOrder } from "../../support/approved-orders";
 import { buildCallContext } from "../../support/callable-table";
 import { setUpServerWithoutTriggers } from "../../support/jest-server";
 import { buildProfile } from "../../support/records";
-import { MINUTE_MS } from "@domain";
 
 export const APPROVAL_TIME = Date.UTC(2027, 0, 8, 9);
 

@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
+import { MINUTE_MS } from "@domain";
 import { pushOrderIfDue } from "../../../functions/src/integration/push-order";
 import { buildApprovedOrder, SYNC_FIELDS } from "../../support/approved-orders";
 import { waitUntil } from "../../support/wait-until";
 import { APPROVAL_TIME, setUpIntegration } from "./support";
-import { MINUTE_MS } from "@domain";
 
 const { server, link, context, insertOrder, getOrder, runSweep } = setUpIntegration();
 

@@ -1,4 +1,5 @@
 import type { DocumentSnapshot } from "firebase-admin/firestore";
+import { addDays, COMPANY_ID, getDayKey, HOUR_MS, MINUTE_MS, VISIT_OUTCOMES, type Profile } from "@domain";
 import { handOverCustomers } from "../../../functions/src/accounts/handover";
 import { updateUser } from "../../../functions/src/accounts/users";
 import type { CountedCollection } from "../../../functions/src/figures/counting";
@@ -12,7 +13,6 @@ import { buildCallContext } from "../../support/callable-table";
 import { buildCreateChange, buildDeleteChange, buildUpdateChange } from "../../support/changes";
 import { buildCustomer, buildLine, buildProduct, buildProfile } from "../../support/records";
 import type { TestServer } from "../../support/test-server";
-import { addDays, COMPANY_ID, getDayKey, HOUR_MS, MINUTE_MS, VISIT_OUTCOMES, type Profile } from "@domain";
 
 export const TIME_ZONE = "Asia/Bangkok";
 const COUNTED_COLLECTIONS = ["orders", "visits", "tasks"] as const;

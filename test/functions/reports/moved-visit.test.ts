@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
+import { exportCsv } from "@/hooks/reports/export-csv";
+import { EXPORT_PAGE_SIZE } from "@/hooks/reports/fetch-pages";
 import { setUpServerWithoutTriggers } from "../../support/jest-server";
 import { buildCustomer, buildProfile, buildVisit } from "../../support/records";
 import { buildExportOptions, parseCsv } from "../../support/reports";
-import { exportCsv } from "@/hooks/reports/export-csv";
-import { EXPORT_PAGE_SIZE } from "@/hooks/reports/fetch-pages";
 
 const JANUARY = { from: "2027-01-01", to: "2027-01-31" };
 

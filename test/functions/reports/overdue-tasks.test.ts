@@ -1,8 +1,8 @@
 import { range } from "es-toolkit";
+import { fetchOverdueTaskCounts } from "@/hooks/reports/fetch-report";
 import { setUpServerWithoutTriggers } from "../../support/jest-server";
 import { buildProfile, buildTask } from "../../support/records";
 import { buildExportOptions } from "../../support/reports";
-import { fetchOverdueTaskCounts } from "@/hooks/reports/fetch-report";
 
 const NOW = Date.parse("2027-01-15T12:00:00Z");
 const JANUARY = { from: "2027-01-01", to: "2027-01-31" };

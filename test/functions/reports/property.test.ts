@@ -1,13 +1,13 @@
 import { sumBy } from "es-toolkit";
 import fc from "fast-check";
-import { setUpServerWithoutTriggers } from "../../support/jest-server";
-import { buildExportOptions, parseCsv } from "../../support/reports";
-import { CompanySimulation } from "./company-simulation";
-import { recountRecords } from "./recount";
 import { buildFiguresQuery } from "@/hooks/figures/queries";
 import { exportCsv } from "@/hooks/reports/export-csv";
 import { fetchReport } from "@/hooks/reports/fetch-report";
 import { getMonthRange, sumFigures } from "@domain";
+import { setUpServerWithoutTriggers } from "../../support/jest-server";
+import { buildExportOptions, parseCsv } from "../../support/reports";
+import { CompanySimulation } from "./company-simulation";
+import { recountRecords } from "./recount";
 
 const SEED = 20_270_131;
 const RUN_COUNT = 4;

@@ -1,6 +1,6 @@
 // The real backend, except that reads are answered from `SERVER_RECORDS`.
-import { SERVER_RECORDS } from "./server-records";
 import { mergeRecords } from "@domain";
+import { SERVER_RECORDS } from "./server-records";
 
 function findRecord(collection, id) {
   return SERVER_RECORDS[collection]?.find((record) => record.id === id) ?? null;

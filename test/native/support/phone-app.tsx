@@ -4,12 +4,12 @@ import Constants from "expo-constants";
 import { deleteApp, getApps } from "firebase/app";
 import { setLogLevel } from "firebase/firestore";
 import { Linking } from "react-native";
-import pinnedKeys from "../../../pinned-keys.json";
-import { COMPANY, NOW } from "./server-records";
 import { getInstallationId } from "@/services/ids";
 import { createSecureStorage } from "@/services/secure-storage";
 import { PhoneApp } from "@/startup/phone-app";
 import { startApp } from "@/startup/start-app";
+import pinnedKeys from "../../../pinned-keys.json";
+import { COMPANY, NOW } from "./server-records";
 
 export const SETTINGS = {
   FIREBASE_API_KEY: "api-key",

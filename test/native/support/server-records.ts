@@ -1,3 +1,4 @@
+import { COMPANY_ID, getTargetId } from "@domain";
 import { buildSubmitEvent } from "../../../functions/src/activity/events";
 import { buildEmptyFigures, summarizeRecords } from "../../../functions/src/figures/counting";
 import {
@@ -14,7 +15,6 @@ import {
   buildTask,
   buildVisit,
 } from "../../support/records";
-import { COMPANY_ID, getTargetId } from "@domain";
 
 export const COMPANY = { id: COMPANY_ID, name: "Acme", currency: "EUR", time_zone: "UTC" };
 
