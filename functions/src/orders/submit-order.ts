@@ -1,3 +1,4 @@
+import assert from "node:assert";
 import { compact, Mutex, uniq } from "es-toolkit";
 import type { DocumentSnapshot, Firestore } from "firebase-admin/firestore";
 import {
@@ -12,11 +13,13 @@ import {
   repriceLines,
   type Actor,
   type Customer,
+  type MonthKey,
   type Order,
-  type Repricing,
+  type SubmitResult,
 } from "@domain";
 import { buildSubmitEvent } from "../activity/events";
 import { buildLastOrder } from "../customers/last-order";
+import { addOrderToFigures } from "../figures/add-order";
 import { requireAccess } from "../lib/access";
 import type { CallableHandler, CallContext } from "../lib/context";
 import { parseInput } from "../lib/input";
@@ -41,54 +44,84 @@ function requireLiveCustomer(snapshot: DocumentSnapshot, actor: Actor): Customer
   return customer;
 }
 
-/** The rules cannot check a draft's lines, so they are validated here. */
-async function repriceDraft(database: Firestore, draft: Order): Promise<Repricing> {
-  const lines = parseInput(orderLinesSchema, draft.lines);
-  const productIds = uniq(lines.map((line) => line.product_id));
-  const snapshots = await database.getAll(...productIds.map((id) => getReference(database, "products", id)));
-  const products = compact(snapshots.map(decodeSnapshot<"products">));
-  return repriceLines(lines, new Map(products.map((product) => [product.id, product])));
+interface SubmissionSnapshots {
+  order: DocumentSnapshot;
+  customer: DocumentSnapshot;
+  counter: DocumentSnapshot;
+  products: DocumentSnapshot[];
 }
 
-/** Writes the order, the counter, the customer's last order and the event atomically, so numbers have no gaps. */
+/** One round trip, because this runs while the counter is held. */
+async function readSnapshots(
+  database: Firestore,
+  draft: Order,
+  month: MonthKey,
+): Promise<SubmissionSnapshots> {
+  const [order, customer, counter, ...products] = await database.getAll(
+    getReference(database, "orders", draft.id),
+    getReference(database, "customers", draft.customer_id),
+    getCounterReference(database, month),
+    ...uniq(draft.lines.map((line) => line.product_id)).map((id) => getReference(database, "products", id)),
+  );
+  assert(order && customer && counter);
+  return { order, customer, counter, products };
+}
+
+/** One atomic batch, so that numbers have no gaps. */
 async function commitSubmission(
-  pricedDraft: Order,
+  draft: Order,
+  snapshots: SubmissionSnapshots,
   timeZone: string,
   { database, actor, now }: CallContext,
 ): Promise<Order> {
-  const day = getDayKey(now, timeZone);
-  const [orderSnapshot, customerSnapshot, counterSnapshot] = await Promise.all([
-    getReference(database, "orders", pricedDraft.id).get(),
-    getReference(database, "customers", pricedDraft.customer_id).get(),
-    getCounterReference(database, getMonthKey(day)).get(),
-  ]);
-  const storedOrder = requireConfirmedOrder(orderSnapshot, pricedDraft.revision, actor);
-  if (storedOrder.status !== "draft") return storedOrder;
-  const customer = requireLiveCustomer(customerSnapshot, actor);
-
-  const storedCounter = counterSnapshot.data() as OrderCounter | undefined;
+  const customer = requireLiveCustomer(snapshots.customer, actor);
+  const storedCounter = snapshots.counter.data() as OrderCounter | undefined;
   const counter: OrderCounter = { sequence: (storedCounter?.sequence ?? 0) + 1 };
   const order: Order = {
-    ...storedOrder,
-    ...priceOrder(pricedDraft.lines),
+    ...draft,
     customer_name: customer.name,
     team_id: customer.team_id,
     status: "submitted",
     number: orderNumber(new Date(now), timeZone, counter.sequence),
     submitted_at: now,
     updated_at: now,
-    day,
+    day: getDayKey(now, timeZone),
     ready_to_submit: false,
   };
   const event = buildSubmitEvent(order, actor.id, now);
 
   const batch = database.batch();
-  writeIfUnchanged(batch, counterSnapshot, counter);
-  writeIfUnchanged(batch, orderSnapshot, buildDocument("orders", order));
-  writeIfUnchanged(batch, customerSnapshot, buildUpdate<"customers">({ last_order: buildLastOrder(order) }));
+  writeIfUnchanged(batch, snapshots.counter, counter);
+  writeIfUnchanged(batch, snapshots.order, buildDocument("orders", order));
+  writeIfUnchanged(
+    batch,
+    snapshots.customer,
+    buildUpdate<"customers">({ last_order: buildLastOrder(order) }),
+  );
   batch.set(getReference(database, "activityEvents", event.id), buildDocument("activityEvents", event));
+  addOrderToFigures(database, batch, order);
   await batch.commit();
   return order;
+}
+
+/** `draft` holds the validated lines, and the revision and total that the user confirmed. */
+async function attemptSubmission(
+  draft: Order,
+  timeZone: string,
+  context: CallContext,
+): Promise<SubmitResult> {
+  const { database, actor, now } = context;
+  const snapshots = await readSnapshots(database, draft, getMonthKey(getDayKey(now, timeZone)));
+  const storedOrder = requireConfirmedOrder(snapshots.order, draft.revision, actor);
+  if (storedOrder.status !== "draft") return { outcome: "submitted", order: storedOrder };
+
+  const products = compact(snapshots.products.map(decodeSnapshot<"products">));
+  const repricing = repriceLines(draft.lines, new Map(products.map((product) => [product.id, product])));
+  if (repricing.price_changes.length > 0) return { outcome: "repriced", ...repricing };
+
+  const pricedDraft = { ...storedOrder, ...priceOrder(repricing.lines) };
+  if (pricedDraft.total !== draft.total) throw new RefusalError("order_changed");
+  return { outcome: "submitted", order: await commitSubmission(pricedDraft, snapshots, timeZone, context) };
 }
 
 export const submitOrder: CallableHandler<"submitOrder"> = async ({ order_id, revision, total }, context) => {
@@ -100,15 +133,13 @@ export const submitOrder: CallableHandler<"submitOrder"> = async ({ order_id, re
   const storedOrder = requireConfirmedOrder(snapshot, revision, actor);
   if (storedOrder.status !== "draft") return { outcome: "submitted", order: storedOrder };
 
-  const repricing = await repriceDraft(database, storedOrder);
-  if (repricing.price_changes.length > 0) return { outcome: "repriced", ...repricing };
-  const pricedDraft = { ...storedOrder, ...priceOrder(repricing.lines) };
-  if (pricedDraft.total !== total) throw new RefusalError("order_changed");
+  // The rules cannot check a draft's lines.
+  const { lines } = priceOrder(parseInput(orderLinesSchema, storedOrder.lines));
+  const draft = { ...storedOrder, lines, total };
 
   await counterMutex.acquire();
   try {
-    const order = await retryOnConflict(() => commitSubmission(pricedDraft, company.time_zone, context));
-    return { outcome: "submitted", order };
+    return await retryOnConflict(() => attemptSubmission(draft, company.time_zone, context));
   } finally {
     counterMutex.release();
   }
