@@ -1,58 +1,13 @@
-import IconPackage from "@tabler/icons-react-native/IconPackage";
-import { partition, xorBy } from "es-toolkit";
-import { memo, useCallback, useState, type ReactElement } from "react";
+import { xorBy } from "es-toolkit";
+import { useCallback, useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { RecordList } from "@/components/templates/record-list";
-import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
-import { ListRow, RowSelectionContext } from "@/components/ui/list-row";
 import { SearchInput } from "@/components/ui/search-input";
-import { Text } from "@/components/ui/text";
-import { useFormatter } from "@/contexts/formatter-context";
-import { useCustomer } from "@/hooks/customers/use-customer";
-import { useProductIndex } from "@/hooks/use-product-index";
-import { joinDetails } from "@/lib/format";
-import { mapQueryState } from "@/lib/query-state";
 import type { Product } from "@domain";
-
-interface ProductOptionProps {
-  product: Product;
-  isOrdered: boolean;
-  isSelected: boolean;
-  onToggle: (product: Product) => void;
-}
-
-/** Memoized, because most keystrokes leave the visible rows as they are. */
-const ProductOption = memo(function ProductOption({
-  product,
-  isOrdered,
-  isSelected,
-  onToggle,
-}: ProductOptionProps) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
-  return (
-    <RowSelectionContext
-      value={isOrdered ? null : { role: "checkbox", isSelected, onToggle: () => onToggle(product) }}
-    >
-      <ListRow
-        title={product.name}
-        subtitle={joinDetails(product.sku, product.unit)}
-        trailing={
-          isOrdered ? (
-            <Badge tone="neutral" label={t("orders.inOrder")} />
-          ) : (
-            <Text variant="label">{formatMoney(product.unit_price)}</Text>
-          )
-        }
-      />
-    </RowSelectionContext>
-  );
-});
+import { ProductOptions } from "./product-options";
 
 interface ProductPickerProps {
-  /** What this customer last bought comes first. */
   customerId: string;
   orderedProductIds: string[];
   onAdd: (products: Product[]) => void;
@@ -63,14 +18,8 @@ export function ProductPicker({ customerId, orderedProductIds, onAdd }: ProductP
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const [selectedProducts, setSelectedProducts] = useState<Product[]>([]);
-  const lastBoughtIds = new Set(
-    useCustomer(customerId).data?.last_order?.lines.map((line) => line.product_id),
-  );
-
-  const products = mapQueryState(useProductIndex(), ({ searchProducts }) => {
-    const activeProducts = searchProducts(searchText).filter((product) => product.active);
-    return partition(activeProducts, ({ id }) => lastBoughtIds.has(id)).flat();
-  });
+  // A new screenful of rows takes longer than a frame, and must not hold up typing.
+  const deferredSearchText = useDeferredValue(searchText);
 
   const toggleProduct = useCallback(
     (product: Product) => setSelectedProducts((current) => xorBy(current, [product], ({ id }) => id)),
@@ -83,27 +32,12 @@ export function ProductPicker({ customerId, orderedProductIds, onAdd }: ProductP
         <SearchInput placeholder={t("orders.searchProducts")} value={searchText} onChange={setSearchText} />
       </View>
       <View className="flex-1">
-        <RecordList
-          query={products}
-          isFiltered={searchText !== ""}
-          getSectionTitle={
-            lastBoughtIds.size > 0
-              ? ({ id }) => t(lastBoughtIds.has(id) ? "orders.lastBought" : "orders.otherProducts")
-              : undefined
-          }
-          empty={{
-            icon: IconPackage,
-            title: t("orders.noProducts"),
-            description: t("orders.noProductsHint"),
-          }}
-          renderRow={(product) => (
-            <ProductOption
-              product={product}
-              isOrdered={orderedProductIds.includes(product.id)}
-              isSelected={selectedProducts.some(({ id }) => id === product.id)}
-              onToggle={toggleProduct}
-            />
-          )}
+        <ProductOptions
+          searchText={deferredSearchText}
+          customerId={customerId}
+          orderedProductIds={orderedProductIds}
+          selectedProducts={selectedProducts}
+          onToggle={toggleProduct}
         />
       </View>
       <View className="border-t border-border p-3">
