@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import {
   collection,
   doc,
@@ -73,14 +74,21 @@ export function decodeDocument<C extends Collection>(snapshot: DocumentSnapshot)
   return snapshot.exists() ? decodeRecord<C>(snapshot.data()) : null;
 }
 
-function decodeResult<C extends Collection>(snapshot: QuerySnapshot): QueryResult<C> {
-  const documents = snapshot.docs.map((document) => document.data());
-  return {
-    records: documents.map((data) => decodeRecord<C>(data)),
-    syncedAt: documents.reduce<Instant>(
-      (latest, data) => Math.max(latest, (data.synced_at as Timestamp).toMillis()),
-      0,
-    ),
+/** Returns a decoder for one listener's snapshots, which decodes only the documents that changed. */
+function createResultDecoder<C extends Collection>(): (snapshot: QuerySnapshot) => QueryResult<C> {
+  const recordsById = new Map<string, Records[C]>();
+  let syncedAt = 0;
+  return (snapshot) => {
+    for (const { type, doc: document } of snapshot.docChanges()) {
+      if (type === "removed") {
+        recordsById.delete(document.id);
+        continue;
+      }
+      const data = document.data();
+      recordsById.set(document.id, decodeRecord<C>(data));
+      syncedAt = Math.max(syncedAt, (data.synced_at as Timestamp).toMillis());
+    }
+    return { records: compact(snapshot.docs.map(({ id }) => recordsById.get(id))), syncedAt };
   };
 }
 
@@ -110,7 +118,8 @@ export function createReadApi(firestore: Firestore): ReadApi {
     },
 
     // Offline, `getDocs` succeeds with an empty result, which would erase the saved list.
-    async fetchRecords(recordQuery, afterRecord) {
+    async fetchRecords<C extends Collection>(recordQuery: RecordQuery<C>, afterRecord?: Records[C]) {
+      const decodeResult = createResultDecoder<C>();
       const cursor = afterRecord ? buildCursor(recordQuery, afterRecord) : [];
       return decodeResult(
         await awaitRequest(getDocsFromServer(buildQuery(firestore, recordQuery, cursor)), QUERY_TIMEOUT_MS),
@@ -133,12 +142,21 @@ export function createReadApi(firestore: Firestore): ReadApi {
       });
     },
 
-    listenToRecords(recordQuery, observer, syncedAfter) {
+    listenToRecords<C extends Collection>(
+      recordQuery: RecordQuery<C>,
+      observer: Observer<QueryResult<C>>,
+      syncedAfter?: Instant,
+    ) {
+      const decodeResult = createResultDecoder<C>();
       const constraints =
         syncedAfter === undefined ? [] : [where("synced_at", ">", Timestamp.fromMillis(syncedAfter))];
       return onSnapshot(buildQuery(firestore, recordQuery, constraints), LISTEN_OPTIONS, {
-        next: (snapshot) =>
-          snapshot.metadata.fromCache ? observer.onDisconnect() : observer.onData(decodeResult(snapshot)),
+        next: (snapshot) => {
+          // The changes of a cached snapshot are not reported again, so the decoder needs those too.
+          const result = decodeResult(snapshot);
+          if (snapshot.metadata.fromCache) observer.onDisconnect();
+          else observer.onData(result);
+        },
         error: (error) => observer.onError(convertFirebaseError(error)),
       });
     },
