@@ -2,6 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import type { Conditions, LocationCondition, NetworkCondition } from "../../../dev/stand-ins/conditions";
 import type { TestUser } from "../../support/test-server";
 import { allowConsoleErrors } from "./console-errors";
+import { waitUntilLoaded } from "./screens";
 import { waitForStorageWrites } from "./storage";
 
 /** The first sign-in of a run waits for a function's cold start. */
@@ -21,6 +22,9 @@ export async function submitCredentials(page: Page, { email, password }: Credent
 export async function signIn(page: Page, user: Credentials): Promise<void> {
   await submitCredentials(page, user);
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible({ timeout: SIGN_IN_TIMEOUT_MS });
+  // The emulator can miss a write that races with the start of a listener.
+  await waitUntilLoaded(page);
+  await waitForStorageWrites(page);
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {
