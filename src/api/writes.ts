@@ -42,6 +42,8 @@ export function createWriteApi(
   { auth, firestore }: FirebaseConnection,
   callFunction: CallFunction,
 ): WriteApi {
+  let runningTransactionCount = 0;
+
   async function runRecordTransaction<Result>(
     run: (transaction: RecordTransaction) => Promise<Result>,
   ): Promise<Result> {
@@ -53,9 +55,11 @@ export function createWriteApi(
       return result;
     }
 
+    runningTransactionCount += 1;
     try {
       return await awaitRequest(runTransaction(firestore, runUnlessAbandoned, { maxAttempts: 1 }));
     } finally {
+      runningTransactionCount -= 1;
       isAbandoned = true;
     }
   }
@@ -64,7 +68,9 @@ export function createWriteApi(
     runTransaction: runRecordTransaction,
 
     async sendChange(change, ownerId, environment) {
-      if (ownerId === environment.actor.id && change.operation !== "delete") {
+      const isOwnWrite = ownerId === environment.actor.id && change.operation !== "delete";
+      // The SDK commits one transaction at a time, so the rest of a backlog goes through the callable.
+      if (isOwnWrite && runningTransactionCount === 0) {
         try {
           return await runRecordTransaction((transaction) => commitChange(transaction, change, environment));
         } catch (error) {
