@@ -6,7 +6,10 @@ const REQUIRED_EQUAL_READ_COUNT = 5;
 
 function readStorageContent(page: Page): Promise<string> {
   return page.evaluate(async () => {
-    const openRequest = indexedDB.open(`phone-${sessionStorage.getItem("phone-id")}`);
+    const database = (await indexedDB.databases()).find(({ name }) => name.startsWith("phone-"));
+    if (!database) return "";
+
+    const openRequest = indexedDB.open(database.name);
     await new Promise((resolve) => (openRequest.onsuccess = resolve));
     const readRequest = openRequest.result.transaction("items").objectStore("items").getAll();
     await new Promise((resolve) => (readRequest.onsuccess = resolve));
@@ -16,6 +19,8 @@ function readStorageContent(page: Page): Promise<string> {
 
 /** A page load aborts the IndexedDB writes in progress, which on a busy machine can lag far behind the screen. */
 export async function waitForStorageWrites(page: Page): Promise<void> {
+  if (page.url() === "about:blank") return;
+
   let previousContent = "";
   let equalReadCount = 0;
   while (equalReadCount < REQUIRED_EQUAL_READ_COUNT) {
