@@ -11,6 +11,8 @@ import { connectClient, type ClientPorts } from "../emulator/client";
 import { AndroidStorage, ManualNetworkMonitor } from "./device";
 import { waitUntil } from "./wait-until";
 
+const STREAM_CHECK_INTERVAL_MS = 2_000;
+
 /** The app's session and data layer without screens. To inject faults, replace methods of `backend`. */
 export class HeadlessPhone {
   readonly storage = new AndroidStorage();
@@ -20,6 +22,8 @@ export class HeadlessPhone {
   session: Session;
   clockErrorMs = 0;
   private readonly connection: FirebaseConnection;
+  private readonly streamCheckTimer = setInterval(() => this.reopenFailedStream(), STREAM_CHECK_INTERVAL_MS);
+  private lastFailedStates: object;
 
   constructor(ports: ClientPorts) {
     this.connection = connectClient(ports, inMemoryPersistence, randomUUID());
@@ -74,9 +78,20 @@ export class HeadlessPhone {
   }
 
   async close() {
+    clearInterval(this.streamCheckTimer);
     await this.session?.close();
     // One more round trip lets the emulator remove the listeners before their stream closes.
     await this.backend.fetchRecord("settings", COMPANY_ID).catch(noop);
     await deleteApp(this.connection.auth.app);
+  }
+
+  /** The emulator sometimes corrupts a gRPC stream with several listeners, and the SDK then waits for a minute. */
+  private reopenFailedStream() {
+    if (this.session?.store.getState().status !== "signed_in") return;
+    const states = this.workspace.workingSet.listenerStates.getState();
+    const hasFailed = Object.values(states).some(({ phase }) => phase === "reconnecting");
+    if (!hasFailed || states === this.lastFailedStates) return;
+    this.lastFailedStates = states;
+    void this.backend.reconnect();
   }
 }
