@@ -11,7 +11,7 @@ import {
   type EmulatorPorts,
 } from "./suite";
 
-const CLEAR_RETRY_COUNT = 5;
+const MAX_CLOSED_LISTENER_COUNT = 15;
 
 interface AdminConnection {
   database: Firestore;
@@ -35,6 +35,11 @@ export function connectAdmin(ports: EmulatorPorts): AdminConnection {
   return { database, auth: getAuth(app), close };
 }
 
+/** The Firestore emulator fails one write for each listener whose stream was closed while it was starting. */
+export async function retryOnClosedListener(write: () => Promise<unknown>): Promise<void> {
+  await retry(write, { retries: MAX_CLOSED_LISTENER_COUNT });
+}
+
 async function deleteResource(url: string): Promise<void> {
   const response = await fetch(url, { method: "DELETE" });
   if (!response.ok) throw new Error(`DELETE ${url} returned ${response.status}: ${await response.text()}`);
@@ -46,6 +51,5 @@ export async function clearEmulators(ports: EmulatorPorts): Promise<void> {
     `${getLoopbackUrl(ports.firestore)}${projectPath}/databases/(default)/documents`,
     `${getLoopbackUrl(ports.auth)}${projectPath}/accounts`,
   ];
-  // The Firestore emulator fails a request that notifies a listener whose stream has just been closed.
-  for (const url of urls) await retry(() => deleteResource(url), { retries: CLEAR_RETRY_COUNT });
+  for (const url of urls) await retryOnClosedListener(() => deleteResource(url));
 }

@@ -16,7 +16,7 @@ import {
   type Records,
 } from "@domain";
 import { buildDocument, getRecord, getReference, queryRecords } from "../../functions/src/lib/records";
-import { clearEmulators, connectAdmin } from "../emulator/admin";
+import { clearEmulators, connectAdmin, retryOnClosedListener } from "../emulator/admin";
 import { API_KEY, getFunctionUrl, getLoopbackUrl, type EmulatorPorts } from "../emulator/suite";
 import { buildProfile } from "./records";
 
@@ -61,11 +61,13 @@ export class TestServer {
 
   async insertRecords<C extends Collection>(collection: C, records: Records[C][]): Promise<void> {
     for (const batchRecords of chunk(records, BATCH_SIZE)) {
-      const batch = this.database.batch();
-      for (const record of batchRecords) {
-        batch.set(getReference(this.database, collection, record.id), buildDocument(collection, record));
-      }
-      await batch.commit();
+      await retryOnClosedListener(() => {
+        const batch = this.database.batch();
+        for (const record of batchRecords) {
+          batch.set(getReference(this.database, collection, record.id), buildDocument(collection, record));
+        }
+        return batch.commit();
+      });
     }
   }
 
