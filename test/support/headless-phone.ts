@@ -2,13 +2,14 @@ import { randomUUID } from "node:crypto";
 import { noop } from "es-toolkit";
 import { deleteApp } from "firebase/app";
 import { inMemoryPersistence } from "firebase/auth";
-import { createBackend, type Backend } from "@/api/backend";
+import type { Backend } from "@/api/backend";
 import type { FirebaseConnection } from "@/api/connection";
 import { WORKING_SET_PART_NAMES } from "@/offline/working-set-parts";
 import { Session } from "@/session/session";
 import { COMPANY_ID } from "@domain";
 import { connectClient, type ClientPorts } from "../emulator/client";
 import { AndroidStorage, ManualNetworkMonitor } from "./device";
+import { createRetryingBackend } from "./retrying-backend";
 import { waitUntil } from "./wait-until";
 
 const STREAM_CHECK_INTERVAL_MS = 2_000;
@@ -27,7 +28,7 @@ export class HeadlessPhone {
 
   constructor(ports: ClientPorts) {
     this.connection = connectClient(ports, inMemoryPersistence, randomUUID());
-    this.backend = createBackend(this.connection);
+    this.backend = createRetryingBackend(this.connection);
   }
 
   get workspace() {
